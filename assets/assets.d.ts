@@ -1,0 +1,5 @@
+declare module '*.wav' {
+  const asset: number
+
+  export default asset
+}

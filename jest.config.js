@@ -1,0 +1,47 @@
+const {compilerOptions} = require('./tsconfig.json')
+
+const aliases = Object.fromEntries(
+  Object.entries(compilerOptions.paths).map(([alias, [folder]]) => [
+    `^${alias.replace('*', '(.*)')}$`,
+    folder.replace('.', '<rootDir>').replace('*', '$1')
+  ])
+)
+
+const ES_MODULES = 'uuid|immer|d3-|internmap'
+const NATIVE_MODULES = 'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@kingstinct'
+
+const onNode = {
+  testEnvironment: 'node',
+  moduleNameMapper: aliases,
+  transform: {'\\.[jt]sx?$': 'babel-jest', '\\.(wav|ttf|png)$': '<rootDir>/test/assetAsName.js'},
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
+  // Global look-ups are slow inside Jest's sandbox, and the analysis leans on Math.
+  sandboxInjectedGlobals: ['Math']
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...onNode,
+      displayName: 'logic',
+      testMatch: ['**/__tests__/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '\\.(phone|server)\\.test']
+    },
+    {...onNode, displayName: 'server', testMatch: ['**/__tests__/*.server.test.ts']},
+    {
+      displayName: 'phone',
+      preset: 'jest-expo',
+      testMatch: ['**/__tests__/*.phone.test.ts?(x)'],
+      moduleNameMapper: aliases,
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transform: {'\\.wav$': '<rootDir>/test/assetAsName.js'},
+      transformIgnorePatterns: [
+        `/node_modules/(?!${ES_MODULES}|${NATIVE_MODULES})`,
+        '/node_modules/react-native-(reanimated|worklets)/plugin/',
+        '/node_modules/@react-native/babel-preset/'
+      ]
+    }
+  ]
+}
