@@ -1,0 +1,33 @@
+import {Stage, STAGES} from '@data/models/Stage'
+
+import {NightDescription} from './describeNight'
+import {Clues, StagingModel, Weights} from './StagingModel'
+
+// Light sleep is the likeliest stage almost everywhere. Without a lift for the others, it would swallow their runs.
+const LIFT: Record<Stage, number> = {awake: 0.5, rem: 0.5, light: 0, deep: 0.5}
+
+const toLogOdds = (clues: Clues, weights: Weights, epochs: number): Float64Array => {
+  const logOdds = new Float64Array(epochs)
+
+  for (const [name, column] of Object.entries(clues)) {
+    const weight = weights[name]
+
+    for (let at = 0; at < epochs; at++) logOdds[at] += weight * column[at]
+  }
+
+  return logOdds
+}
+
+/** Each epoch's log odds of each of `STAGES` against light sleep. A stage that the bands rule out has none. */
+export const scoreStages = ({allowed, wakeClues, sleepClues}: NightDescription, model: StagingModel): number[][] => {
+  const awake = toLogOdds(wakeClues, model.awake, allowed.length)
+  const deep = toLogOdds(sleepClues, model.deep, allowed.length)
+  const rem = toLogOdds(sleepClues, model.rem, allowed.length)
+
+  return allowed.map((isAllowed, at) => {
+    const asleep = Math.log(1 + Math.exp(deep[at]) + Math.exp(rem[at]))
+    const logOdds = {awake: awake[at] + asleep, rem: rem[at], light: 0, deep: deep[at]}
+
+    return STAGES.map(stage => (isAllowed[stage] ? logOdds[stage] + LIFT[stage] : -Infinity))
+  })
+}
