@@ -1,5 +1,5 @@
 import {describeNight} from '@analysis/staging/describeNight'
-import {StagingModel, Weights} from '@analysis/staging/StagingModel'
+import {ScoredStage, StagingModel, Weights} from '@analysis/staging/StagingModel'
 import {Stage} from '@data/models/Stage'
 import {NightRecording} from '@dev/recordings/parseNightRecording'
 
@@ -14,9 +14,9 @@ export const fitModel = (recordings: NightRecording[]): StagingModel => {
     labels: labels.filter((_, at) => activity[at] !== null)
   }))
 
-  const fitOdds = (clues: 'wakeClues' | 'sleepClues', stage: Stage, rivals: Stage[]): Weights => {
+  const fitOdds = (stage: ScoredStage, rivals: Stage[]): Weights => {
     const examples = nights.flatMap(night => {
-      const columns = Object.values(night[clues])
+      const columns = Object.values(night.clues[stage])
 
       return night.labels.flatMap((label, at): Example[] => {
         const isOpen = night.allowed[at][stage] && rivals.some(rival => night.allowed[at][rival])
@@ -31,13 +31,13 @@ export const fitModel = (recordings: NightRecording[]): StagingModel => {
     const weights = fitLogistic(examples)
 
     return Object.fromEntries(
-      Object.keys(nights[0][clues]).map((name, at) => [name, Number(weights[at].toFixed(DECIMALS))])
+      Object.keys(nights[0].clues[stage]).map((name, at) => [name, Number(weights[at].toFixed(DECIMALS))])
     )
   }
 
   return {
-    awake: fitOdds('wakeClues', 'awake', ['rem', 'light', 'deep']),
-    deep: fitOdds('sleepClues', 'deep', ['light']),
-    rem: fitOdds('sleepClues', 'rem', ['light'])
+    awake: fitOdds('awake', ['rem', 'light', 'deep']),
+    deep: fitOdds('deep', ['light']),
+    rem: fitOdds('rem', ['light'])
   }
 }

@@ -35,6 +35,7 @@ export const analyseNight = (activity: EpochSeries): NightFigures => {
   const stageEpochCounts = STAGES.map(stage =>
     sum(stageRuns, ([runStage, epochs]) => (runStage === stage ? epochs : 0))
   )
+
   const [awakeMin, remMin, lightMin, deepMin] = apportion(stageEpochCounts, trackedMin)
 
   const onset = findSleepOnset(stages)

@@ -4,7 +4,7 @@ import {NightDescription} from './describeNight'
 import {Clues, StagingModel, Weights} from './StagingModel'
 
 // Light sleep is the likeliest stage almost everywhere. Without a lift for the others, it would swallow their runs.
-const LIFT: Record<Stage, number> = {awake: 0.5, rem: 0.5, light: 0, deep: 0.5}
+const LIFT: Record<Stage, number> = {awake: 0.3, rem: 0.55, light: 0, deep: 0.55}
 
 const toLogOdds = (clues: Clues, weights: Weights, epochs: number): Float64Array => {
   const logOdds = new Float64Array(epochs)
@@ -19,10 +19,10 @@ const toLogOdds = (clues: Clues, weights: Weights, epochs: number): Float64Array
 }
 
 /** Each epoch's log odds of each of `STAGES` against light sleep. A stage that the bands rule out has none. */
-export const scoreStages = ({allowed, wakeClues, sleepClues}: NightDescription, model: StagingModel): number[][] => {
-  const awake = toLogOdds(wakeClues, model.awake, allowed.length)
-  const deep = toLogOdds(sleepClues, model.deep, allowed.length)
-  const rem = toLogOdds(sleepClues, model.rem, allowed.length)
+export const scoreStages = ({allowed, clues}: NightDescription, model: StagingModel): number[][] => {
+  const awake = toLogOdds(clues.awake, model.awake, allowed.length)
+  const deep = toLogOdds(clues.deep, model.deep, allowed.length)
+  const rem = toLogOdds(clues.rem, model.rem, allowed.length)
 
   return allowed.map((isAllowed, at) => {
     const asleep = Math.log(1 + Math.exp(deep[at]) + Math.exp(rem[at]))

@@ -7,8 +7,8 @@ import {FITTED_MODEL} from './fittedModel'
 import {scoreStages} from './scoreStages'
 import {StagingModel} from './StagingModel'
 
-// In log odds: a stage lasts some 50 epochs for each time that it changes.
-const STAGE_CHANGE_COST = 4
+// In log odds: what a change of stage must gain, so that stages come in runs.
+const STAGE_CHANGE_COST = 2
 
 /** One stage per epoch, null in a gap. The bands come first, and the model decides only what they leave open. */
 export const stageEpochs = (activity: EpochSeries, model: StagingModel = FITTED_MODEL): (Stage | null)[] => {
