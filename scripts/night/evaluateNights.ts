@@ -60,7 +60,7 @@ const printAlarms = (nights: NightRecording[]): void => {
   const atOnce = percentWhere(trials, trial => trial.intoWindowMin < WINDOW_START_MIN)
 
   console.log(`\nSmart alarm, ${trials.length} alarm times`)
-  print('Sleep lost, mean', lostMin, 1, 'min')
+  print('Sleep lost, mean', lostMin, 2, 'min')
   print(`Rings in the window's first ${WINDOW_START_MIN} minutes`, atOnce, 1, '%')
 
   if (judged.length === 0) return

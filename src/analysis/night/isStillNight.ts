@@ -4,7 +4,7 @@ import {EpochSeries} from '@data/models/Epoch'
 import {isNearHandling} from '../staging/isNearHandling'
 import {toMovement} from '../staging/toMovement'
 
-// The calmest recorded sleepers move in about three epochs an hour.
+// The calmest recorded sleepers move in over three epochs an hour.
 const MIN_MOVING_EPOCHS_PER_HOUR = 1
 
 /** Whether the phone felt next to nothing between being put down and picked up, as on a bedside table. */

@@ -12,6 +12,8 @@ import {toTimeClues} from './toTimeClues'
 /** What is known of each tracked epoch before any weight is applied. */
 export interface NightDescription {
   allowed: AllowedStages[]
+  /** 1 where a 90-minute cycle ends, and -1 halfway through it. */
+  nearCycleEnd: number[]
   clues: Record<ScoredStage, Clues>
 }
 
@@ -29,6 +31,7 @@ export const describeNight = (activity: EpochSeries): NightDescription => {
   // Sleep's depth is judged by ranks within the night, since a mattress feels more movements than a wrist does.
   return {
     allowed,
+    nearCycleEnd: cycleCosine,
     clues: {
       awake: {bias, size, sizeNearby, sinceMovement, untilMovement, justInBed},
       deep: {bias, sinceMovement: toRanks(sinceMovement), lateness, cycleSine, cycleCosine},
@@ -37,8 +40,7 @@ export const describeNight = (activity: EpochSeries): NightDescription => {
         untilMovement: toRanks(untilMovement),
         sinceWaking: toRanks(sinceWaking),
         lateness,
-        pastFirstHour,
-        cycleCosine
+        pastFirstHour
       }
     }
   }

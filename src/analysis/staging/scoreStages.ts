@@ -4,7 +4,9 @@ import {NightDescription} from './describeNight'
 import {Clues, StagingModel, Weights} from './StagingModel'
 
 // Light sleep is the likeliest stage almost everywhere. Without a lift for the others, it would swallow their runs.
-const LIFT: Record<Stage, number> = {awake: 0.3, rem: 0.55, light: 0, deep: 0.55}
+const LIFT: Record<Stage, number> = {awake: 0.3, rem: 0.5, light: 0, deep: 0.55}
+// Set, not fitted: cycles differ between people, so a fit blurs them and REM becomes one block before morning.
+const REM_CYCLE_WEIGHT = 0.25
 
 const toLogOdds = (clues: Clues, weights: Weights, epochs: number): Float64Array => {
   const logOdds = new Float64Array(epochs)
@@ -19,14 +21,15 @@ const toLogOdds = (clues: Clues, weights: Weights, epochs: number): Float64Array
 }
 
 /** Each epoch's log odds of each of `STAGES` against light sleep. A stage that the bands rule out has none. */
-export const scoreStages = ({allowed, clues}: NightDescription, model: StagingModel): number[][] => {
+export const scoreStages = ({allowed, nearCycleEnd, clues}: NightDescription, model: StagingModel): number[][] => {
   const awake = toLogOdds(clues.awake, model.awake, allowed.length)
   const deep = toLogOdds(clues.deep, model.deep, allowed.length)
   const rem = toLogOdds(clues.rem, model.rem, allowed.length)
 
   return allowed.map((isAllowed, at) => {
-    const asleep = Math.log(1 + Math.exp(deep[at]) + Math.exp(rem[at]))
-    const logOdds = {awake: awake[at] + asleep, rem: rem[at], light: 0, deep: deep[at]}
+    const timedRem = rem[at] + REM_CYCLE_WEIGHT * nearCycleEnd[at]
+    const asleep = Math.log(1 + Math.exp(deep[at]) + Math.exp(timedRem))
+    const logOdds = {awake: awake[at] + asleep, rem: timedRem, light: 0, deep: deep[at]}
 
     return STAGES.map(stage => (isAllowed[stage] ? logOdds[stage] + LIFT[stage] : -Infinity))
   })

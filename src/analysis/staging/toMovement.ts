@@ -1,6 +1,7 @@
-import {mean, median, pairs, quantile, quantileSorted} from 'd3-array'
+import {max, mean, median, pairs, quantile, quantileSorted} from 'd3-array'
 
 import {EpochSeries} from '@data/models/Epoch'
+import {clamp} from '@utility/clamp'
 
 import {isNearHandling} from './isNearHandling'
 import {mapSortedWindows} from './mapSortedWindows'
@@ -9,12 +10,15 @@ const RESTING_WINDOW_EPOCHS = 41
 const RESTING_QUANTILE = 0.25
 const LARGEST_QUANTILE = 0.99
 // A hand shakes the phone far more than a mattress does, and would make the sleeper's movements look like noise.
-const HANDLING_WEIGHT = 0.1
+// So it counts as the sleeper's largest movement, though never as less than this share of itself.
+const MIN_HANDLING_WEIGHT = 0.1
 const SMALLEST_MOVEMENT = 0.02
 const NOISE_IN_STEPS = 6
 
 const measureLargest = (excess: number[]): number => {
-  const sizes = excess.map((size, at) => (isNearHandling(at, excess.length) ? size * HANDLING_WEIGHT : size))
+  const largestInBed = max(excess.filter((_, at) => !isNearHandling(at, excess.length))) ?? 0
+  const damp = (size: number): number => clamp(largestInBed, size * MIN_HANDLING_WEIGHT, size)
+  const sizes = excess.map((size, at) => (isNearHandling(at, excess.length) ? damp(size) : size))
   const cutOff = quantile(sizes, LARGEST_QUANTILE) ?? 0
 
   return mean(sizes.filter(size => size > 0 && size >= cutOff)) ?? 0
