@@ -2,6 +2,7 @@ import {readFileSync} from 'node:fs'
 
 import {WaveFile} from 'wavefile'
 
+import {assertSampleRate} from '@analysis/snoring/assertSampleRate'
 import {messageOf} from '@utility/messageOf'
 
 // wavefile types its chunks as plain objects.
@@ -26,6 +27,8 @@ export const readMonoWav = (file: string): {samples: Int16Array; sampleRate: num
   if (numChannels !== 1) throw new Error(`The file must be mono, not ${numChannels} channels.`)
   if (bitsPerSample !== 16) throw new Error(`The file must be 16-bit, not ${bitsPerSample}-bit.`)
   if (bytes.length < chunkSize) throw new Error(`The file is cut short: ${bytes.length} of ${chunkSize} audio bytes.`)
+
+  assertSampleRate(sampleRate)
 
   return {samples: new Int16Array(wav.getSamples(true, Int16Array)), sampleRate}
 }

@@ -1,8 +1,10 @@
-import {mean} from 'd3-array'
+import {max, mean} from 'd3-array'
 
 import {EPOCH_MS, SECOND_MS} from '@constants/time'
 import type {EpochSound} from '@data/models/Epoch'
 
+import {assertSampleRate} from './assertSampleRate'
+import {endSec} from './Burst'
 import {createBandMeter, FRAME_SEC} from './createBandMeter'
 import {findBursts} from './findBursts'
 import {keepBreathingRhythm} from './keepBreathingRhythm'
@@ -17,7 +19,6 @@ export interface SnoreDetector {
   burstCount(): number
 }
 
-const MIN_SAMPLE_RATE_HZ = 8000
 const EPOCH_FRAMES = Math.round(EPOCH_MS / SECOND_MS / FRAME_SEC)
 const MIN_HEARD_FRAMES = EPOCH_FRAMES / 2
 // A late chunk shortens an epoch a little. Any more than that is a pause.
@@ -43,9 +44,7 @@ export const createSnoreDetector = (): SnoreDetector => {
   }
 
   const add = (samples: Int16Array, sampleRate: number): void => {
-    if (!(sampleRate >= MIN_SAMPLE_RATE_HZ)) {
-      throw new RangeError(`The sample rate must be ${MIN_SAMPLE_RATE_HZ} Hz or more, not ${sampleRate} Hz.`)
-    }
+    assertSampleRate(sampleRate)
 
     if (meter?.sampleRate !== sampleRate) meter = {sampleRate, measure: createBandMeter(sampleRate, addFrame)}
 
@@ -55,21 +54,22 @@ export const createSnoreDetector = (): SnoreDetector => {
   const closeEpoch = (): EpochSound | null => {
     const heard = current
     const isUnbroken = heard.length >= UNBROKEN_FRAMES
-    const bursts = findBursts(isUnbroken ? [...previous, ...heard] : heard)
+    const openedSec = (frameCount - heard.length) * FRAME_SEC
+    const bursts = findBursts([...previous, ...heard])
 
     // A burst across the boundary is found in both epochs, and counts in the first that recognises it.
-    const fresh = bursts.filter(
-      ({startSec, lengthSec}) => startSec >= countedUntilSec && startSec + lengthSec > heard[0].atSec
-    )
+    const fresh = bursts.filter(burst => burst.startSec >= countedUntilSec && endSec(burst) > openedSec)
 
-    countedUntilSec = Math.max(countedUntilSec, ...fresh.map(({startSec, lengthSec}) => startSec + lengthSec))
+    countedUntilSec = max(fresh, endSec) ?? countedUntilSec
     burstCount += fresh.length
     previous = isUnbroken ? heard : []
     current = []
 
     if (heard.length < MIN_HEARD_FRAMES) return null
 
-    return {soundDb: levelDb(heard), snores: keepBreathingRhythm(bursts).filter(burst => fresh.includes(burst)).length}
+    const inRhythm = keepBreathingRhythm(isUnbroken ? bursts : fresh)
+
+    return {soundDb: levelDb(heard), snores: fresh.filter(burst => inRhythm.includes(burst)).length}
   }
 
   return {add, closeEpoch, burstCount: () => burstCount}

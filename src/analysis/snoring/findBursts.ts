@@ -1,16 +1,11 @@
 import {max} from 'd3-array'
 
+import type {Burst} from './Burst'
 import {FRAME_SEC} from './createBandMeter'
 import {findStretches} from './findStretches'
 import {isSnoreLike} from './isSnoreLike'
 import type {FrameInRoom, SoundFrame} from './SoundFrame'
 import {withRoomFloor} from './withRoomFloor'
-
-export interface Burst {
-  startSec: number
-  lengthSec: number
-  peakPower: number
-}
 
 // Ratios of power: 4 is 6 dB, 10 is 10 dB and 100 is 20 dB.
 const EDGE_OVER_FLOOR = 4

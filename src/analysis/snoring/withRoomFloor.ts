@@ -19,11 +19,11 @@ const floorOf = (frames: SoundFrame[], key: keyof SoundPower): number =>
 export const withRoomFloor = (frames: SoundFrame[]): FrameInRoom[][] =>
   findStretches(frames, frame => frame.totalPower > DIGITAL_SILENCE_POWER).map(heard => {
     // A noise gate lets a snore through with none of the room around it.
-    const hasRoom = heard.length * FRAME_SEC > MAX_SNORE_SEC
+    const isGated = heard.length < frames.length && heard.length * FRAME_SEC <= MAX_SNORE_SEC
 
     return range(0, heard.length, STEP_FRAMES).flatMap(from => {
       const to = from + STEP_FRAMES
-      const around = hasRoom ? heard.slice(Math.max(0, from - REACH_FRAMES), to + REACH_FRAMES) : []
+      const around = isGated ? [] : heard.slice(Math.max(0, from - REACH_FRAMES), to + REACH_FRAMES)
       const floor = {bandPower: floorOf(around, 'bandPower'), totalPower: floorOf(around, 'totalPower')}
 
       return heard.slice(from, to).map(({atSec, bandPower, totalPower}) => ({atSec, bandPower, totalPower, floor}))
