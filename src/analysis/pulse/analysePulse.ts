@@ -1,0 +1,51 @@
+import {pairs, sum} from 'd3-array'
+
+import {SECOND_MS} from '@constants/time'
+import type {FrameSample} from '@data/models/Pulse'
+
+import {analyseTrace} from './analyseTrace'
+import type {PulseResult} from './PulseResult'
+import {resampleChannel} from './resampleChannel'
+import {showsFinger} from './showsFinger'
+
+export type {PulseRejection, PulseResult} from './PulseResult'
+
+const MIN_FINGER_SHARE = 0.8
+const MIN_FILMED_MS = 10 * SECOND_MS
+const MIN_FILMED_SHARE = 0.5
+// Half a beat at the fastest rate. Frames further apart could make a fast pulse look slow.
+const MAX_FRAME_GAP_MS = 150
+
+const dropOutOfOrder = (frames: FrameSample[]): FrameSample[] => {
+  const kept: FrameSample[] = []
+
+  for (const frame of frames) {
+    if (frame.timeMs > (kept[kept.length - 1]?.timeMs ?? -Infinity)) kept.push(frame)
+  }
+
+  return kept
+}
+
+const hasEnoughFrames = (frames: FrameSample[]): boolean => {
+  const gapsMs = pairs(frames, (before, after) => after.timeMs - before.timeMs)
+  const filmedMs = sum(gapsMs.filter(gapMs => gapMs <= MAX_FRAME_GAP_MS))
+
+  return filmedMs >= Math.max(MIN_FILMED_MS, MIN_FILMED_SHARE * sum(gapsMs))
+}
+
+/** The pulse rate in a clip of a fingertip on the lens, or the reason why there is none to trust. */
+export const analysePulse = (frames: FrameSample[], options: {skipFingerCheck?: boolean} = {}): PulseResult => {
+  const covered = options.skipFingerCheck ? frames : frames.filter(showsFinger)
+  const usable = dropOutOfOrder(covered)
+
+  if (covered.length < MIN_FINGER_SHARE * frames.length) return {bpm: null, reason: 'noFinger'}
+  if (!hasEnoughFrames(usable)) return {bpm: null, reason: 'tooFewFrames'}
+
+  const red = analyseTrace(resampleChannel(usable, 'red'))
+
+  if (red.bpm !== null) return red
+
+  const green = analyseTrace(resampleChannel(usable, 'green'))
+
+  return green.bpm === null ? red : green
+}
