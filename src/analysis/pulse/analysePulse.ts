@@ -4,9 +4,11 @@ import {SECOND_MS} from '@constants/time'
 import type {FrameSample} from '@data/models/Pulse'
 
 import {analyseTrace} from './analyseTrace'
+import {isSameRate} from './isSameRate'
 import type {PulseResult} from './PulseResult'
-import {resampleChannel} from './resampleChannel'
 import {showsFinger} from './showsFinger'
+import {swingsWidely} from './swingsWidely'
+import {traceChannel} from './traceChannel'
 
 export type {PulseRejection, PulseResult} from './PulseResult'
 
@@ -33,6 +35,14 @@ const hasEnoughFrames = (frames: FrameSample[]): boolean => {
   return filmedMs >= Math.max(MIN_FILMED_MS, MIN_FILMED_SHARE * sum(gapsMs))
 }
 
+/** Red decides. Green stands in when red shows too little, but cannot settle a doubt between two rates. */
+const reconcile = (red: PulseResult, green: PulseResult): PulseResult => {
+  if (green.bpm === null || red.reason === 'ambiguous') return red
+  if (red.bpm === null) return green
+
+  return isSameRate(red.bpm, green.bpm) ? red : {bpm: null, reason: 'ambiguous'}
+}
+
 /** The pulse rate in a clip of a fingertip on the lens, or the reason why there is none to trust. */
 export const analysePulse = (frames: FrameSample[], options: {skipFingerCheck?: boolean} = {}): PulseResult => {
   const covered = options.skipFingerCheck ? frames : frames.filter(showsFinger)
@@ -41,11 +51,9 @@ export const analysePulse = (frames: FrameSample[], options: {skipFingerCheck?: 
   if (covered.length < MIN_FINGER_SHARE * frames.length) return {bpm: null, reason: 'noFinger'}
   if (!hasEnoughFrames(usable)) return {bpm: null, reason: 'tooFewFrames'}
 
-  const red = analyseTrace(resampleChannel(usable, 'red'))
+  const red = traceChannel(usable, 'red')
+  const green = traceChannel(usable, 'green')
+  const hasWideSwing = swingsWidely(red.values)
 
-  if (red.bpm !== null) return red
-
-  const green = analyseTrace(resampleChannel(usable, 'green'))
-
-  return green.bpm === null ? red : green
+  return reconcile(analyseTrace(red, green, hasWideSwing), analyseTrace(green, red, hasWideSwing))
 }

@@ -1,45 +1,33 @@
-import {deviation, mean, sum} from 'd3-array'
-
 import {MAX_BPM, MIN_BPM} from '@data/models/Pulse'
 import {clamp} from '@utility/clamp'
 
-import {bandPass} from './bandPass'
-import {findBeats} from './findBeats'
-import {findEnvelope} from './findEnvelope'
-import {findIntervals} from './findIntervals'
-import {findPeriod} from './findPeriod'
-import {findSlopes} from './findSlopes'
-import {SAMPLE_HZ} from './pulseBand'
+import {findRhythm, type Rhythm} from './findRhythm'
+import {hasRivalRhythm} from './hasRivalRhythm'
+import {SHAPELESS_ABOVE_BPM} from './pulseBand'
 import type {PulseResult} from './PulseResult'
-import type {Trace} from './resampleChannel'
+import type {Trace} from './traceChannel'
 
-const MIN_USABLE_SHARE = 0.5
-const MIN_MEAN_LIKENESS = 0.85
-const MAX_VARIATION = 0.15
+const CRISP_LIKENESS = 0.96
+const CRISP_REPETITION = 0.8
+// A pulse right at the end of the range may be measured just outside it.
 const RANGE_TOLERANCE_BPM = 2
-const SAMPLES_PER_MINUTE = 60 * SAMPLE_HZ
 
-export const analyseTrace = ({values, frameGaps}: Trace): PulseResult => {
-  const filtered = bandPass(findSlopes(values))
-  const envelope = findEnvelope(filtered)
-  const wave = filtered.map((value, at) => (envelope[at] > 0 ? value / envelope[at] : 0))
-  const period = findPeriod(wave)
+const isCrisp = ({bpm, likeness, repetition}: Rhythm): boolean =>
+  likeness >= CRISP_LIKENESS && (bpm <= SHAPELESS_ABOVE_BPM || repetition >= CRISP_REPETITION)
 
-  if (period === null) return {bpm: null, reason: 'weakSignal'}
+/** The verdict on one colour channel. */
+export const analyseTrace = (trace: Trace, otherChannel: Trace, hasWideSwing: boolean): PulseResult => {
+  const rhythm = findRhythm(trace.slopes, trace.frameGaps)
+  const isRagged = typeof rhythm === 'string' ? rhythm !== 'irregular' : !isCrisp(rhythm)
 
-  const beats = findBeats(wave, period)
-  const intervals = findIntervals(beats, frameGaps, period)
-  const likeness = mean(beats, beat => beat.likeness) ?? 0
+  // Sensor noise cannot blur a large signal, so large and ragged means a moving finger.
+  if (hasWideSwing && isRagged) return {bpm: null, reason: 'movement'}
+  if (typeof rhythm === 'string') return {bpm: null, reason: rhythm}
 
-  if (sum(intervals) < MIN_USABLE_SHARE * wave.length || likeness < MIN_MEAN_LIKENESS)
-    return {bpm: null, reason: 'weakSignal'}
+  const bpm = clamp(rhythm.bpm, MIN_BPM, MAX_BPM)
+  const isOutOfRange = Math.abs(bpm - rhythm.bpm) > RANGE_TOLERANCE_BPM
 
-  const meanInterval = sum(intervals) / intervals.length
-  const bpm = SAMPLES_PER_MINUTE / meanInterval
-  const bpmInRange = clamp(bpm, MIN_BPM, MAX_BPM)
+  if (isOutOfRange || hasRivalRhythm(rhythm, trace, otherChannel)) return {bpm: null, reason: 'ambiguous'}
 
-  if ((deviation(intervals) ?? 0) > MAX_VARIATION * meanInterval) return {bpm: null, reason: 'irregular'}
-  if (Math.abs(bpm - bpmInRange) > RANGE_TOLERANCE_BPM) return {bpm: null, reason: 'ambiguous'}
-
-  return {bpm: bpmInRange, reason: null}
+  return {bpm: Math.round(bpm * 10) / 10, reason: null}
 }

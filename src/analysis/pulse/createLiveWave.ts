@@ -2,7 +2,8 @@ import {SECOND_MS} from '@constants/time'
 import type {FrameSample} from '@data/models/Pulse'
 import {clamp} from '@utility/clamp'
 
-import {BAND_HIGH_HZ, BAND_LOW_HZ, SAMPLE_HZ} from './pulseBand'
+import {createBandPass} from './filters'
+import {BAND_HIGH_HZ, SAMPLE_HZ} from './pulseBand'
 import {createBiquad} from '../signal/createBiquad'
 
 interface LiveSignal {
@@ -31,8 +32,7 @@ const FULL_SCALE_LEVELS = 2.4
 /** Follows a covered lens from its first frame, using only the past. */
 export const createLiveWave = (first: FrameSample): ((frame: FrameSample) => LiveSignal) => {
   const smooth = createBiquad('lowpass', BAND_HIGH_HZ, SAMPLE_HZ)
-  const lowPass = createBiquad('lowpass', BAND_HIGH_HZ, SAMPLE_HZ)
-  const highPass = createBiquad('highpass', BAND_LOW_HZ, SAMPLE_HZ)
+  const bandPass = createBandPass()
 
   let previous = first
   let darkness = 0
@@ -44,7 +44,7 @@ export const createLiveWave = (first: FrameSample): ((frame: FrameSample) => Liv
 
   const step = (rise: number): void => {
     darkness += rise
-    swing += SWING_PULL * (Math.abs(lowPass(highPass(darkness))) - swing)
+    swing += SWING_PULL * (Math.abs(bandPass(darkness)) - swing)
 
     const cappedRise = clamp(rise, -MAX_RISE_LEVELS * level, MAX_RISE_LEVELS * level)
 

@@ -1,4 +1,4 @@
-import {median, range, sort} from 'd3-array'
+import {max, median, range, sort} from 'd3-array'
 
 import {findPeaks, type Peak} from './findPeaks'
 import {similarity} from './similarity'
@@ -6,9 +6,11 @@ import {similarity} from './similarity'
 export interface Beat extends Peak {
   /** How much it resembles the median beat, -1 to 1. */
   likeness: number
+  /** The height of the tallest peak that was passed over between this beat and the next. */
+  humpHeight: number
 }
 
-const MIN_SPACING_PERIODS = 0.6
+const MIN_SPACING_PERIODS = 0.55
 
 const valueAt = (wave: number[], at: number): number => {
   const before = wave[Math.floor(at)] ?? 0
@@ -29,12 +31,17 @@ const keepTallest = (peaks: Peak[], spacing: number): Peak[] => {
 
 /** The tallest peak of each period, so that the second hump of a beat is not counted. */
 export const findBeats = (wave: number[], period: number): Beat[] => {
-  const peaks = keepTallest(findPeaks(wave), MIN_SPACING_PERIODS * period)
+  const peaks = findPeaks(wave)
+  const tallest = keepTallest(peaks, MIN_SPACING_PERIODS * period)
 
   const reach = Math.round(period / 2)
   const offsets = range(-reach, reach + 1)
-  const shapes = peaks.map(({at}) => offsets.map(offset => valueAt(wave, at + offset)))
+  const shapes = tallest.map(({at}) => offsets.map(offset => valueAt(wave, at + offset)))
   const medianShape = offsets.map((_, at) => median(shapes, shape => shape[at]) ?? 0)
 
-  return peaks.map((peak, index) => ({...peak, likeness: similarity(shapes[index], medianShape)}))
+  return tallest.map((peak, index) => {
+    const humps = peaks.filter(({at}) => at > peak.at && at < (tallest[index + 1]?.at ?? Infinity))
+
+    return {...peak, likeness: similarity(shapes[index], medianShape), humpHeight: max(humps, hump => hump.height) ?? 0}
+  })
 }

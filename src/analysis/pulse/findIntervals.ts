@@ -1,21 +1,32 @@
-import {median, pairs} from 'd3-array'
+import {median, pairs, sum} from 'd3-array'
 
 import type {Beat} from './findBeats'
 
-const MIN_LIKENESS = 0.8
-const MAX_GAP_PERIODS = 0.5
-const MISSED_BEAT_FACTOR = 1.7
+interface Intervals {
+  /** The samples from each well-shaped beat to a well-shaped neighbour. */
+  lengths: number[]
+  /** Their share of the time in which the camera could have seen a beat. */
+  cleanShare: number
+}
 
-/** The samples between neighbouring beats, where both are well shaped and the camera saw what lay between them. */
-export const findIntervals = (beats: Beat[], frameGaps: number[], period: number): number[] => {
-  const wasSeen = (from: Beat, to: Beat): boolean =>
-    frameGaps.slice(Math.floor(from.at), Math.ceil(to.at) + 1).every(gap => gap <= MAX_GAP_PERIODS * period)
+const MIN_LIKENESS = 0.75
+const MAX_GAP_INTERVALS = 0.5
+const MISSED_BEAT_INTERVALS = 1.7
 
-  const intervals = pairs(beats)
-    .filter(([from, to]) => Math.min(from.likeness, to.likeness) >= MIN_LIKENESS && wasSeen(from, to))
-    .map(([from, to]) => to.at - from.at)
+const lengthOf = ([from, to]: [Beat, Beat]): number => to.at - from.at
 
-  const typical = median(intervals) ?? 0
+export const findIntervals = (beats: Beat[], frameGaps: number[]): Intervals => {
+  const neighbours = pairs(beats)
+  const typical = median(neighbours, lengthOf) ?? 0
 
-  return intervals.filter(interval => interval < MISSED_BEAT_FACTOR * typical)
+  const seen = neighbours.filter(([from, to]) =>
+    frameGaps.slice(Math.floor(from.at), Math.ceil(to.at) + 1).every(gap => gap <= MAX_GAP_INTERVALS * typical)
+  )
+
+  const lengths = seen
+    .filter(pair => pair.every(beat => beat.likeness >= MIN_LIKENESS))
+    .map(lengthOf)
+    .filter(length => length < MISSED_BEAT_INTERVALS * typical)
+
+  return {lengths, cleanShare: sum(lengths) / sum(seen, lengthOf) || 0}
 }

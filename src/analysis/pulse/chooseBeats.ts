@@ -1,0 +1,42 @@
+import {median} from 'd3-array'
+
+import {type Beat, findBeats} from './findBeats'
+import type {Period} from './findPeriod'
+
+// The height of the peaks passed over, as a share of those counted.
+const TALL_HUMP = 0.7
+const BEAT_LIKE_HUMP = 0.85
+
+const MIN_ALTERNATION = 0.1
+const ALTERNATION_FACTOR = 1.7
+
+const humpShareOf = (beats: Beat[]): number => median(beats, beat => beat.humpHeight / beat.height) ?? 0
+
+const tallAndShortTakeTurns = (beats: Beat[]): boolean => {
+  const heightChange = (apart: number): number =>
+    median(beats.slice(apart), (beat, index) => Math.abs(Math.log(beat.height / beats[index].height))) ?? 0
+
+  return heightChange(1) > Math.max(MIN_ALTERNATION, ALTERNATION_FACTOR * heightChange(2))
+}
+
+/** The beats of a wave, counted again where the period halves or doubles the rate. Null if both counts are in doubt. */
+export const chooseBeats = (wave: number[], period: Period): Beat[] | null => {
+  const beats = findBeats(wave, period.length)
+  const humpShare = humpShareOf(beats)
+
+  if (humpShare > TALL_HUMP) {
+    const split = findBeats(wave, period.length / 2)
+
+    if (!tallAndShortTakeTurns(split)) return split
+
+    return humpShare < BEAT_LIKE_HUMP ? beats : null
+  }
+
+  if (period.longerFitsBetter && tallAndShortTakeTurns(beats)) {
+    const paired = findBeats(wave, period.length * 2)
+
+    return humpShareOf(paired) <= TALL_HUMP ? paired : null
+  }
+
+  return beats
+}
