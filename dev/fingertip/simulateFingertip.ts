@@ -77,7 +77,7 @@ export const simulateFingertip = (options: FingertipOptions): FrameSample[] => {
     (timeSec: number): number => sum(steps, ({atSec, size}) => (timeSec >= atSec ? size : 0)),
     ...(has('flat') ? [] : [oscillate(between(0.15, 0.3), depth / 3)]),
     ...(has('flicker') ? [oscillate(between(0.8, 3.3), depth * between(0.3, 1.5))] : []),
-    ...(has('shaking') ? range(6).map(() => oscillate(between(0.6, 4), between(0.01, 0.03))) : [])
+    ...(has('shaking') ? range(6).map(() => oscillate(between(0.6, 4), between(0.015, 0.04))) : [])
   ]
 
   const isDelivered = (timeSec: number): boolean =>

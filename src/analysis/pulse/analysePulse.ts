@@ -4,7 +4,6 @@ import {SECOND_MS} from '@constants/time'
 import type {FrameSample} from '@data/models/Pulse'
 
 import {analyseTrace} from './analyseTrace'
-import {isSameRate} from './isSameRate'
 import type {PulseResult} from './PulseResult'
 import {showsFinger} from './showsFinger'
 import {swingsWidely} from './swingsWidely'
@@ -17,6 +16,7 @@ const MIN_FILMED_MS = 10 * SECOND_MS
 const MIN_FILMED_SHARE = 0.5
 // Half a beat at the fastest rate. Frames further apart could make a fast pulse look slow.
 const MAX_FRAME_GAP_MS = 150
+const MAX_DISAGREEMENT_BPM = 5
 
 const dropOutOfOrder = (frames: FrameSample[]): FrameSample[] => {
   const kept: FrameSample[] = []
@@ -40,7 +40,7 @@ const reconcile = (red: PulseResult, green: PulseResult): PulseResult => {
   if (green.bpm === null || red.reason === 'ambiguous') return red
   if (red.bpm === null) return green
 
-  return isSameRate(red.bpm, green.bpm) ? red : {bpm: null, reason: 'ambiguous'}
+  return Math.abs(red.bpm - green.bpm) <= MAX_DISAGREEMENT_BPM ? red : {bpm: null, reason: 'ambiguous'}
 }
 
 /** The pulse rate in a clip of a fingertip on the lens, or the reason why there is none to trust. */

@@ -6,11 +6,13 @@ import {createBandPass} from './filters'
 import {BAND_HIGH_HZ, SAMPLE_HZ} from './pulseBand'
 import {createBiquad} from '../signal/createBiquad'
 
-interface LiveSignal {
+export interface LiveSignal {
   /** The levelled waveform, -1 to 1, with beats pointing up. */
   wave: number
   /** The recent mean size of the signal in the pulse band, as a share of the frame's red. */
   swing: number
+  /** The same in quiet moments: it follows a fall quickly and a rise slowly. */
+  calmSwing: number
 }
 
 const STEP_MS = SECOND_MS / SAMPLE_HZ
@@ -22,7 +24,11 @@ const CLIPPED_RED = 254
 const BASELINE_PULL = 0.1
 const LEVEL_PULL = 0.03
 const SWING_PULL = 0.07
+const CALM_RISE_PULL = 0.005
 
+// A larger jump in one step is the camera changing its exposure, not the finger moving.
+const MAX_JUMP_SHARE = 0.03
+const START_CALM_SWING = 0.01
 const START_LEVEL = 0.4
 // Keeps sensor noise from being blown up to look like a pulse.
 const MIN_LEVEL = 0.06
@@ -36,16 +42,20 @@ export const createLiveWave = (first: FrameSample): ((frame: FrameSample) => Liv
 
   let previous = first
   let darkness = 0
-  let swing = START_LEVEL
+  let swing = 0
+  let calmSwing = START_CALM_SWING
   let drift = 0
   let aboveBaseline = 0
   let height = 0
   let level = START_LEVEL
 
-  const step = (rise: number): void => {
-    darkness += rise
+  const stepSwing = (riseShare: number): void => {
+    darkness += clamp(riseShare, -MAX_JUMP_SHARE, MAX_JUMP_SHARE)
     swing += SWING_PULL * (Math.abs(bandPass(darkness)) - swing)
+    calmSwing += (swing < calmSwing ? LEVEL_PULL : CALM_RISE_PULL) * (swing - calmSwing)
+  }
 
+  const stepWave = (rise: number): void => {
     const cappedRise = clamp(rise, -MAX_RISE_LEVELS * level, MAX_RISE_LEVELS * level)
 
     drift += LEVEL_PULL * (cappedRise - drift)
@@ -58,10 +68,15 @@ export const createLiveWave = (first: FrameSample): ((frame: FrameSample) => Liv
     const steps = Math.round((frame.timeMs - previous.timeMs) / STEP_MS)
     const channel = frame.red >= CLIPPED_RED ? 'green' : 'red'
 
-    for (let done = 0; done < Math.min(steps, MAX_STEPS); done++) step((previous[channel] - frame[channel]) / steps)
+    for (let done = 0; done < Math.min(steps, MAX_STEPS); done++) {
+      const rise = (previous[channel] - frame[channel]) / steps
+
+      stepWave(rise)
+      stepSwing(rise / frame.red)
+    }
 
     if (steps > 0) previous = frame
 
-    return {wave: Math.tanh(height / (FULL_SCALE_LEVELS * level)), swing: swing / frame.red}
+    return {wave: Math.tanh(height / (FULL_SCALE_LEVELS * level)), swing, calmSwing}
   }
 }

@@ -39,8 +39,9 @@ const startTouch = (first: FrameSample): Touch => {
   const measured: FrameSample[] = []
 
   return (frame: FrameSample): TouchProgress => {
-    const {wave, swing} = follow(frame)
-    const guidance = advise(swing, frame.timeMs)
+    const signal = follow(frame)
+    const {wave} = signal
+    const guidance = advise(signal, frame.timeMs)
 
     if (frame.timeMs - first.timeMs < SETTLE_MS) return {phase: 'settling', guidance, elapsedMs: 0, wave, result: null}
 

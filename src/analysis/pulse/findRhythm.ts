@@ -9,24 +9,27 @@ import type {PulseRejection} from './PulseResult'
 
 export interface Rhythm {
   bpm: number
-  /** How much a typical beat resembles the median beat. */
+  /** How much a typical beat resembles the median beat, up to 1. */
   likeness: number
-  /** How well the wave repeats after one beat. */
+  /** How well the wave repeats after one beat, up to 1. */
   repetition: number
-  /** The typical slope, in channel steps per sample. */
+  /** The typical slope, in channel levels per sample. */
   strength: number
 }
 
 // Anything fainter is rounding, however regular.
 const MIN_STRENGTH = 0.004
 const MIN_USABLE_SHARE = 0.5
+const MAX_VARIATION = 0.15
+
+// Out of 3: repetition, likeness and the clean share can make up for one another, and noise is poor in all.
 const MIN_EVIDENCE = 2
-// Uneven intervals are blamed on the heart only when the beats themselves are clear.
+const MIN_SHAPELESS_EVIDENCE = 2.2
+const MAX_REPETITION_LEAD = 0.04
+
+// Below these, a failure is put down to the signal and not to the rhythm.
 const CLEAR_LIKENESS = 0.9
 const CLEAR_REPETITION = 0.5
-const MIN_FAST_EVIDENCE = 2.3
-const LIKENESS_SLACK = 0.02
-const MAX_VARIATION = 0.15
 
 /** The steady beat in a band-passed slope signal, or why it has none. */
 export const findRhythm = (slopes: number[], frameGaps: number[]): Rhythm | PulseRejection => {
@@ -41,25 +44,25 @@ export const findRhythm = (slopes: number[], frameGaps: number[]): Rhythm | Puls
 
   if (!period) return 'weakSignal'
 
-  const beats = chooseBeats(wave, period)
+  const {repetition} = period
+  const beats = chooseBeats(wave, period, frameGaps)
 
-  if (!beats) return period.repetition >= CLEAR_REPETITION ? 'ambiguous' : 'weakSignal'
+  if (!beats) return repetition >= CLEAR_REPETITION ? 'ambiguous' : 'weakSignal'
 
   const {lengths, cleanShare} = findIntervals(beats, frameGaps)
-  const meanLength = mean(lengths) ?? 0
-  const variation = Math.sqrt(mean(lengths, length => (length / meanLength - 1) ** 2) ?? 0)
-  const likeness = median(beats, beat => beat.likeness) ?? 0
 
   if (sum(lengths) < MIN_USABLE_SHARE * wave.length) return 'weakSignal'
-  if (variation > MAX_VARIATION) return likeness >= CLEAR_LIKENESS ? 'irregular' : 'weakSignal'
 
+  const meanLength = sum(lengths) / lengths.length
+  const variation = Math.sqrt(mean(lengths, length => (length / meanLength - 1) ** 2) ?? 0)
+  const likeness = median(beats, beat => beat.likeness) ?? 0
   const bpm = (60 * SAMPLE_HZ) / meanLength
-  const {repetition} = period
-  const evidence = repetition + cleanShare + likeness
+  const minEvidence = bpm > SHAPELESS_ABOVE_BPM ? MIN_SHAPELESS_EVIDENCE : MIN_EVIDENCE
 
-  if (evidence < (bpm > SHAPELESS_ABOVE_BPM ? MIN_FAST_EVIDENCE : MIN_EVIDENCE)) return 'weakSignal'
+  if (variation > MAX_VARIATION) return likeness >= CLEAR_LIKENESS ? 'irregular' : 'weakSignal'
+  if (repetition + likeness + cleanShare < minEvidence) return 'weakSignal'
   // A wave that repeats better than its beats resemble each other is two rhythms on top of one another.
-  if (repetition > likeness + LIKENESS_SLACK) return 'ambiguous'
+  if (repetition - likeness > MAX_REPETITION_LEAD) return 'ambiguous'
 
   return {bpm, likeness, repetition, strength}
 }

@@ -2,7 +2,6 @@ import {sum} from 'd3-array'
 
 import {createNotch, filterBothWays} from './filters'
 import {findRhythm, type Rhythm} from './findRhythm'
-import {isSameRate} from './isSameRate'
 import type {Trace} from './traceChannel'
 
 // Breathing puts smaller rhythms beside every pulse.
@@ -10,6 +9,7 @@ const MIN_SHARE_BY_RATE = 0.25
 // Two rhythms differ only slightly in colour, so little is left of the second.
 const MIN_SHARE_BY_COLOUR = 0.02
 const MIN_RIVAL_LIKENESS = 0.92
+const OVERTONE_TOLERANCE = 0.08
 
 // The same rise and fall is steeper at a faster rate.
 const sizeOf = ({strength, bpm}: Rhythm): number => strength / bpm
@@ -31,7 +31,9 @@ export const hasRivalRhythm = (rhythm: Rhythm, {slopes, frameGaps}: Trace, other
     if (typeof rival === 'string' || rival.likeness < MIN_RIVAL_LIKENESS || sizeOf(rival) < minShare * sizeOf(rhythm))
       return false
 
-    return !isSameRate(rival.bpm, Math.round(rival.bpm / rhythm.bpm) * rhythm.bpm)
+    const overtoneBpm = Math.round(rival.bpm / rhythm.bpm) * rhythm.bpm
+
+    return Math.abs(rival.bpm - overtoneBpm) > OVERTONE_TOLERANCE * rival.bpm
   }
 
   const otherRates = filterBothWays(slopes, () => createNotch(rhythm.bpm / 60))
