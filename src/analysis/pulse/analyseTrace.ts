@@ -8,12 +8,15 @@ import type {PulseResult} from './PulseResult'
 import type {Trace} from './traceChannel'
 
 const CRISP_LIKENESS = 0.96
-const CRISP_REPETITION = 0.8
+const CRISP_REPETITION = 0.9
+const STEADY_REPETITION = 0.8
 // A pulse right at the end of the range may be measured just outside it.
 const RANGE_TOLERANCE_BPM = 2
 
 const isCrisp = ({bpm, likeness, repetition}: Rhythm): boolean =>
-  likeness >= CRISP_LIKENESS && (bpm <= SHAPELESS_ABOVE_BPM || repetition >= CRISP_REPETITION)
+  bpm > SHAPELESS_ABOVE_BPM
+    ? likeness >= CRISP_LIKENESS && repetition >= STEADY_REPETITION
+    : likeness >= CRISP_LIKENESS || repetition >= CRISP_REPETITION
 
 /** The verdict on one colour channel. */
 export const analyseTrace = (trace: Trace, otherChannel: Trace, hasWideSwing: boolean): PulseResult => {

@@ -28,7 +28,8 @@ type Touch = (frame: FrameSample) => TouchProgress
 
 // The camera's exposure needs a moment to follow the finger.
 const SETTLE_MS = 1.5 * SECOND_MS
-const LIFT_MS = 250
+// A finger has come or gone only after this long, so that an odd frame changes nothing.
+const CONFIRM_MS = 250
 
 const WAITING: TouchProgress = {phase: 'waiting', guidance: 'coverLens', elapsedMs: 0, wave: 0, result: null}
 
@@ -42,8 +43,10 @@ const startTouch = (first: FrameSample): Touch => {
     const signal = follow(frame)
     const {wave} = signal
     const guidance = advise(signal, frame.timeMs)
+    const touchedMs = frame.timeMs - first.timeMs
 
-    if (frame.timeMs - first.timeMs < SETTLE_MS) return {phase: 'settling', guidance, elapsedMs: 0, wave, result: null}
+    if (touchedMs < CONFIRM_MS) return WAITING
+    if (touchedMs < SETTLE_MS) return {phase: 'settling', guidance, elapsedMs: 0, wave, result: null}
 
     measured.push(frame)
 
@@ -82,7 +85,7 @@ export const createPulseMeter = (): PulseMeter => {
     } else {
       uncoveredAtMs ??= frame.timeMs
 
-      if (frame.timeMs - uncoveredAtMs >= LIFT_MS) restart()
+      if (frame.timeMs - uncoveredAtMs >= CONFIRM_MS) restart()
     }
 
     return progress

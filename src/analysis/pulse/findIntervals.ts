@@ -15,6 +15,7 @@ const MISSED_BEAT_INTERVALS = 1.7
 
 const lengthOf = ([from, to]: [Beat, Beat]): number => to.at - from.at
 
+/** The intervals worth timing. One that spans a stall or a missed beat says nothing about the rate. */
 export const findIntervals = (beats: Beat[], frameGaps: number[]): Intervals => {
   const neighbours = pairs(beats)
   const typical = median(neighbours, lengthOf) ?? 0

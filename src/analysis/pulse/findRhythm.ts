@@ -24,7 +24,7 @@ const MAX_VARIATION = 0.15
 
 // Out of 3: repetition, likeness and the clean share can make up for one another, and noise is poor in all.
 const MIN_EVIDENCE = 2
-const MIN_SHAPELESS_EVIDENCE = 2.2
+const MIN_SHAPELESS_EVIDENCE = 2.3
 const MAX_REPETITION_LEAD = 0.04
 
 // Below these, a failure is put down to the signal and not to the rhythm.

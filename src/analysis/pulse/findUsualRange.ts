@@ -1,5 +1,7 @@
 import {median} from 'd3-array'
 
+import {MAX_BPM, MIN_BPM} from '@data/models/Pulse'
+
 export const USUAL_RANGE_MIN_READINGS = 5
 
 // Two median deviations either way hold about four in five normally spread readings.
@@ -16,5 +18,5 @@ export const findUsualRange = (bpms: number[]): {low: number; high: number} | nu
   const medianDeviation = median(bpms, bpm => Math.abs(bpm - middle)) ?? 0
   const spread = Math.max(MIN_SPREAD_BPM, SPREAD_FACTOR * medianDeviation)
 
-  return {low: Math.round(middle - spread), high: Math.round(middle + spread)}
+  return {low: Math.max(MIN_BPM, Math.round(middle - spread)), high: Math.min(MAX_BPM, Math.round(middle + spread))}
 }
