@@ -13,7 +13,7 @@ const NATIVE_MODULES = 'react-native|@react-native|expo|@expo|@react-navigation|
 const onNode = {
   testEnvironment: 'node',
   moduleNameMapper: aliases,
-  transform: {'\\.[jt]sx?$': 'babel-jest', '\\.(wav|ttf|png)$': '<rootDir>/test/assetAsName.js'},
+  transform: {'\\.m?[jt]sx?$': 'babel-jest', '\\.(wav|ttf|png)$': '<rootDir>/test/assetAsName.js'},
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
   // Global look-ups are slow inside Jest's sandbox, and the analysis leans on Math.
   sandboxInjectedGlobals: ['Math']
@@ -36,7 +36,7 @@ module.exports = {
       moduleNameMapper: aliases,
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
-      transform: {'\\.wav$': '<rootDir>/test/assetAsName.js'},
+      transform: {'\\.mjs$': 'babel-jest', '\\.wav$': '<rootDir>/test/assetAsName.js'},
       transformIgnorePatterns: [
         `/node_modules/(?!${ES_MODULES}|${NATIVE_MODULES})`,
         '/node_modules/react-native-(reanimated|worklets)/plugin/',

@@ -46,6 +46,8 @@ export interface Night extends NightFigures, Diary {
   smartWindowMin: SmartWindow
   /** When the alarm first rang. */
   wokeAt: string | null
+  /** The app was closed before the night ended, so it stops at its last epoch. */
+  wasInterrupted: boolean
   snoreMin: number | null
   /** The reading that is this night's morning pulse. */
   heartRateId: string | null
@@ -56,4 +58,9 @@ export interface Night extends NightFigures, Diary {
 /** A night with its epochs: the unit that is saved, exported and backed up. */
 export interface NightRecord extends Night {
   epochs: EpochColumns
+}
+
+/** A night as the screens show it, with the rate of its morning pulse. */
+export interface NightWithPulse extends Night {
+  pulseBpm: number | null
 }

@@ -12,3 +12,8 @@ export interface StageSegment {
   to: number
   stage: Stage
 }
+
+export interface StageMinutes {
+  stage: Stage | 'gap'
+  minutes: number
+}

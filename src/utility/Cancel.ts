@@ -1,0 +1,2 @@
+/** Ends a subscription, a timer or a sound. */
+export type Cancel = () => void

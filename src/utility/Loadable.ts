@@ -1,0 +1,3 @@
+export type Loadable<Value> = {retry: () => void} & (
+  {status: 'loading' | 'failed'; value?: undefined} | {status: 'ready'; value: Value}
+)
