@@ -1,0 +1,25 @@
+import {pairs} from 'd3-array'
+
+import {clamp} from '@utility/clamp'
+
+const MIN_GAP = 3
+
+export interface AxisLabel {
+  x: number
+  text: string
+}
+
+/** Clamps `labels` to `width`, and keeps every n-th one for the smallest n at which none overlap. */
+export const fitLabels = (labels: AxisLabel[], width: number, measureText: (text: string) => number): AxisLabel[] => {
+  const clamped = labels.map(({x, text}) => ({text, x: clamp(x, measureText(text) / 2, width - measureText(text) / 2)}))
+
+  for (let stride = 1; ; stride++) {
+    const visible = clamped.filter((_, index) => index % stride === 0)
+
+    const hasNoOverlap = pairs(visible).every(
+      ([left, right]) => right.x - left.x >= (measureText(left.text) + measureText(right.text)) / 2 + MIN_GAP
+    )
+
+    if (hasNoOverlap) return visible
+  }
+}
