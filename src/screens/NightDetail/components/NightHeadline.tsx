@@ -1,0 +1,47 @@
+import {ReactElement} from 'react'
+import {View} from 'react-native'
+
+import {getAsleepMinutes} from '@analysis/night/getAsleepMinutes'
+import {AppText} from '@components/AppText'
+import {Callout} from '@components/Callout'
+import {Card} from '@components/Card'
+import {ScoreRing} from '@components/ScoreRing'
+import {DETAIL_TEXT, OUTCOME_TEXT} from '@constants/wording/detail'
+import {Night} from '@data/models/Night'
+import {useTimeFormat} from '@store/device/useTimeFormat'
+import {layout} from '@styles/layout'
+import {formatDuration} from '@utility/formatDuration'
+
+import styles from '../index.styled'
+
+export const NightHeadline = ({night}: {night: Night}): ReactElement => {
+  const format = useTimeFormat()
+  const isStaged = night.stageRuns.length > 0
+  const total = formatDuration(night.totalMin)
+
+  return (
+    <>
+      <View style={styles.headline}>
+        <ScoreRing qualityPct={night.qualityPct} isLarge />
+
+        <View accessible style={layout.fill}>
+          <AppText type="title" maxSize={31}>
+            {isStaged ? formatDuration(getAsleepMinutes(night)) : total}
+          </AppText>
+
+          <AppText tone="quiet">{isStaged ? DETAIL_TEXT.asleepOf(total) : DETAIL_TEXT.inBed}</AppText>
+
+          <AppText tone="quiet">{format.formatRange(night.startAt, night.endAt, night.timeZone)}</AppText>
+        </View>
+      </View>
+
+      {night.wasInterrupted && <Callout kind="warning" text={DETAIL_TEXT.interrupted} />}
+
+      {night.outcome !== 'scored' && (
+        <Card title={OUTCOME_TEXT[night.outcome].title}>
+          <AppText tone="quiet">{OUTCOME_TEXT[night.outcome].body}</AppText>
+        </Card>
+      )}
+    </>
+  )
+}

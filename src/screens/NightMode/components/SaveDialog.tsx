@@ -1,0 +1,37 @@
+import {ReactElement, useEffect} from 'react'
+
+import {Dialog} from '@components/Dialog'
+import {MINUTE_MS} from '@constants/time'
+import {COMMON_TEXT} from '@constants/wording/common'
+import {NIGHT_TEXT} from '@constants/wording/night'
+import {useActions} from '@store/AppContext'
+
+interface Props {
+  hasAlarm: boolean
+  onDismiss: () => void
+}
+
+export const SaveDialog = ({hasAlarm, onDismiss}: Props): ReactElement => {
+  const {endNight} = useActions('night')
+
+  // Dismiss after a timeout, so that two accidental touches hours apart cannot end the night.
+  useEffect(() => {
+    const timeout = setTimeout(onDismiss, MINUTE_MS)
+
+    return () => clearTimeout(timeout)
+  }, [onDismiss])
+
+  return (
+    <Dialog
+      isDim
+      title={NIGHT_TEXT.saveTitle}
+      body={hasAlarm ? NIGHT_TEXT.saveBodyWithAlarm : NIGHT_TEXT.saveBody}
+      actions={[
+        {label: COMMON_TEXT.save, icon: 'checkmark', onPress: () => endNight('saved')},
+        {label: NIGHT_TEXT.discard, icon: 'trash-outline', onPress: () => endNight('discarded')}
+      ]}
+      dismissLabel={NIGHT_TEXT.keepTracking}
+      onDismiss={onDismiss}
+    />
+  )
+}

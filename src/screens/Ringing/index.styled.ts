@@ -1,0 +1,5 @@
+import {StyleSheet} from 'react-native'
+
+import {SPACE} from '@styles/metrics'
+
+export default StyleSheet.create({buttons: {gap: SPACE.xl}})
