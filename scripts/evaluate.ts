@@ -1,3 +1,5 @@
 import {runSubcommand} from './cli/runSubcommand'
+import {evaluateNights} from './night/evaluateNights'
+import {evaluatePulses} from './pulse/evaluatePulses'
 
-runSubcommand({}, 'Usage: npm run evaluate -- night|pulse DIR')
+runSubcommand({night: evaluateNights, pulse: evaluatePulses}, 'Usage: npm run evaluate -- night|pulse DIR')

@@ -1,0 +1,2 @@
+export * from '../../functions/src'
+export {sandboxPurchase} from './sandboxPurchase'

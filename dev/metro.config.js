@@ -1,0 +1,11 @@
+const {join} = require('node:path')
+
+const {getDefaultConfig} = require('expo/metro-config')
+
+const config = getDefaultConfig(__dirname)
+
+config.watchFolders = [join(__dirname, '..')]
+// SQLite runs as WebAssembly in the browser.
+config.resolver.assetExts.push('wasm')
+
+module.exports = config
