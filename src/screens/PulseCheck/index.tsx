@@ -21,7 +21,7 @@ type Step = 'instruction' | 'measuring' | {failure: Failure} | {measurement: Mea
 
 export const PulseCheckScreen = ({navigation, route: {params}}: ScreenProps<'PulseCheck'>): ReactElement => {
   const {clock} = useServices()
-  const {openSettings, request} = useActions('device')
+  const {openSettings, requestPermission} = useActions('device')
   const permission = useStoreValue('device', state => state.permissions.camera)
   const isAppActive = useStoreValue('device', state => state.isActive)
   const isFocused = useIsFocused()
@@ -54,7 +54,7 @@ export const PulseCheckScreen = ({navigation, route: {params}}: ScreenProps<'Pul
     )
   }
 
-  if (step === 'instruction') return <Instruction onStart={() => request('camera').then(startMeasuring)} />
+  if (step === 'instruction') return <Instruction onStart={() => requestPermission('camera').then(startMeasuring)} />
 
   if (step === 'measuring') {
     return (

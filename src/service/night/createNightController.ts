@@ -27,13 +27,13 @@ export interface NightResult {
 
 interface Listeners {
   onChange: (activeNight: ActiveNight | null) => void
-  onEnd: (endNight: NightResult) => void
+  onEnd: (result: NightResult) => void
 }
 
 interface NightController {
   /** Call at launch. Resumes, rings or saves any night that was left open. */
   recoverNight: () => Promise<boolean>
-  startNight: (plan: NightConfig) => void
+  startNight: (config: NightConfig) => void
   snoozeAlarm: () => void
   endNight: (endReason: EndReason) => Promise<void>
 }
@@ -94,7 +94,7 @@ export const createNightController = (
   appState.subscribe(isActive => {
     if (!isActive || !current) return
 
-    const {night, epochs} = current.session.state()
+    const {night, epochs} = current.session.getState()
     const hasBeenRinging = night.phase.name === 'ringing' && clock.now() - night.phase.since > RESUME_RACE_MS
 
     if (!hasBeenRinging && isNightExpired(night, epochs, clock.now())) void endNight('interrupted')
@@ -104,8 +104,8 @@ export const createNightController = (
     endNight,
     snoozeAlarm: () => current?.session.dispatch({type: 'snoozed'}),
 
-    startNight: plan => {
-      if (!current) startSession({night: createOpenNight(plan, clock.now(), clock.getTimeZone()), epochs: []})
+    startNight: config => {
+      if (!current) startSession({night: createOpenNight(config, clock.now(), clock.getTimeZone()), epochs: []})
     },
 
     recoverNight: createRetrier(clock, async () => {

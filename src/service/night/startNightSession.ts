@@ -29,7 +29,7 @@ interface SessionOptions {
 }
 
 export interface NightSession {
-  state: () => ActiveNight
+  getState: () => ActiveNight
   dispatch: (event: NightEvent) => void
   /** Stops sensing, and returns the night with its last epoch closed. */
   stop: () => StoredNight
@@ -112,7 +112,7 @@ export const startNightSession = (services: Services, stored: StoredNight, optio
   onChange(state)
 
   return {
-    state: () => state,
+    getState: () => state,
     dispatch,
 
     stop: () => {

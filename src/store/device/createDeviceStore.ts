@@ -21,7 +21,7 @@ interface DeviceState extends CurrentTime, Region {
   actions: {
     /** Re-reads the time, region and permissions, which can change while the app is in the background. */
     refresh: () => Promise<void>
-    request: (name: PermissionName) => Promise<PermissionStatus>
+    requestPermission: (name: PermissionName) => Promise<PermissionStatus>
     openSettings: () => void
   }
 }
@@ -64,7 +64,7 @@ export const createDeviceStore = ({appState, clock, permissions, readRegion}: Se
           await Promise.all(PERMISSION_NAMES.map(name => updatePermission(name, 'check')))
         },
 
-        request: name => updatePermission(name, 'request'),
+        requestPermission: name => updatePermission(name, 'request'),
         openSettings: () => void ignoreErrors(permissions.openSettings)
       }
     }

@@ -30,7 +30,7 @@ export const StartDialog = ({
   onConfirm,
   onDismiss
 }: Props): ReactElement => {
-  const {openSettings, request} = useActions('device')
+  const {openSettings, requestPermission} = useActions('device')
   const canRequestNotifications = useStoreValue('device', state => state.permissions.notifications === 'undetermined')
 
   const settingsAction: PillButtonProps = {
@@ -60,7 +60,7 @@ export const StartDialog = ({
   const allowAction: PillButtonProps = {
     label: HOME_TEXT.allowNotifications,
     variant: 'outline',
-    onPress: () => request('notifications').then(() => onRequestStart(kind))
+    onPress: () => requestPermission('notifications').then(() => onRequestStart(kind))
   }
 
   return (

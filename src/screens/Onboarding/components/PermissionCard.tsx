@@ -14,7 +14,7 @@ interface Props {
 }
 
 export const PermissionCard = ({name, icon}: Props): ReactElement => {
-  const {request} = useActions('device')
+  const {requestPermission} = useActions('device')
   const status = useStoreValue('device', state => state.permissions[name] ?? 'undetermined')
   const {title, reason} = ONBOARDING_TEXT.permissions[name]
 
@@ -23,7 +23,12 @@ export const PermissionCard = ({name, icon}: Props): ReactElement => {
       <AppText tone="quiet">{reason}</AppText>
 
       {status === 'undetermined' ? (
-        <PillButton label={ONBOARDING_TEXT.allow(title)} variant="outline" size="small" onPress={() => request(name)} />
+        <PillButton
+          label={ONBOARDING_TEXT.allow(title)}
+          variant="outline"
+          size="small"
+          onPress={() => requestPermission(name)}
+        />
       ) : (
         <Callout kind={status === 'granted' ? 'success' : 'hint'} text={ONBOARDING_TEXT[status]} />
       )}

@@ -12,14 +12,15 @@ import {TestAlarmRow} from './TestAlarmRow'
 export const TrackingSection = (): ReactElement => {
   const {setPreferences} = useActions('settings')
   const {setSyncEnabled} = useActions('health')
-  const {request} = useActions('device')
+  const {requestPermission} = useActions('device')
   const {healthSync, snoreDetection} = useStoreValue('settings', state => state.settings)
   const {notice, progress} = useStoreValue('health', state => state)
   const microphone = useStoreValue('device', state => state.permissions.microphone)
 
   const setSnoreDetection = async (isOn: boolean): Promise<void> => {
     setPreferences({snoreDetection: isOn})
-    if (isOn && (await request('microphone')) !== 'granted') presentToast('error', SETTINGS_TEXT.microphoneDenied)
+    if (isOn && (await requestPermission('microphone')) !== 'granted')
+      presentToast('error', SETTINGS_TEXT.microphoneDenied)
   }
 
   return (
