@@ -1,0 +1,26 @@
+import initSqlJs from 'sql.js'
+
+/** An in-memory SQLite database with the part of expo-sqlite's API that the app uses. `bytes` is a database file. */
+export const openMemoryConnection = async (bytes?: Uint8Array) => {
+  const {Database} = await initSqlJs()
+  const database = new Database(bytes)
+
+  return {
+    execAsync: async statements => {
+      database.exec(statements)
+    },
+    runAsync: async (statement, values) => {
+      database.run(statement, values)
+    },
+    getAllAsync: async (statement, values) => {
+      const prepared = database.prepare(statement, values)
+      const rows = []
+
+      while (prepared.step()) rows.push(prepared.getAsObject())
+      prepared.free()
+
+      return rows
+    },
+    closeAsync: async () => database.close()
+  }
+}
