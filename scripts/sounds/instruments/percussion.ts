@@ -11,4 +11,4 @@ export const woodblock = struck({
 })
 
 /** Hisses in the octave above its note. */
-export const shaker: Instrument = (hz, _heldSec, random) => noiseBurst([hz, 2 * hz], 0.012, 0.13, random)
+export const shaker: Instrument = (hz, _heldSec, random) => noiseBurst([hz, 2 * hz], 0.012, 0.17, random)

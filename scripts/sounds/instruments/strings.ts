@@ -18,7 +18,7 @@ interface StringBuild {
 }
 
 const HARMONICS = range(1, 17)
-const AFTERSOUND_DETUNE = 1.0009
+const AFTERSOUND_DETUNE = 1.0004
 const AFTERSOUND_STRETCH = 3
 
 const stringed = ({touchPoint, rolloff, stiffness, decaySec, aftersound, knock}: StringBuild): Instrument => {
@@ -43,12 +43,12 @@ export const harp = stringed({
   touchPoint: 0.36,
   rolloff: 1.7,
   stiffness: 0.00005,
-  decaySec: 1.5,
+  decaySec: 1.9,
   aftersound: 0.25,
   knock: 0.03
 })
 
-export const softPiano = damped(stringed({...PIANO, rolloff: 2.3, knock: 0.07}), 0.9)
+export const softPiano = damped(stringed({...PIANO, decaySec: 3.4, rolloff: 2.3, knock: 0.07}), 0.9)
 
 export const brightPiano = damped(stringed({...PIANO, rolloff: 1.75, knock: 0.16}), 0.12)
 

@@ -3,6 +3,7 @@ import {range} from 'd3-array'
 import type {Instrument} from './Instrument'
 import {amplify, type Curve, FULL_TURN, shape} from '../signal/audio'
 import {ease} from '../signal/curves'
+import {toGain} from '../signal/decibels'
 import {together} from '../signal/mixing'
 import {noiseBand} from '../signal/noise'
 import {tone} from '../signal/tone'
@@ -15,6 +16,8 @@ interface Voice {
   scoop?: number
   vibrato?: number
   breath?: number
+  /** A player eases off through a long note. */
+  taperDbPerSec?: number
 }
 
 const VIBRATO_HZ = 5.2
@@ -23,7 +26,7 @@ const CHORUS_DETUNE = 1.006
 const C5_TO_520_HZ = 520 / 523.25
 
 const sustained =
-  ({harmonics, attackSec, releaseSec, scoop = 0, vibrato = 0, breath = 0}: Voice): Instrument =>
+  ({harmonics, attackSec, releaseSec, scoop = 0, vibrato = 0, breath = 0, taperDbPerSec = 0}: Voice): Instrument =>
   (hz, heldSec, random) => {
     const bendAt: Curve = time =>
       vibrato * ease(time / VIBRATO_ONSET_SEC) * Math.sin(FULL_TURN * VIBRATO_HZ * time) -
@@ -32,7 +35,10 @@ const sustained =
     const pitched = tone(heldSec, time => hz * (1 + bendAt(time)), harmonics)
     const air = amplify(noiseBand(heldSec, [hz, 3 * hz], random), breath)
 
-    return shape(together(pitched, air), time => ease(time / attackSec) * ease((heldSec - time) / releaseSec))
+    return shape(
+      together(pitched, air),
+      time => ease(time / attackSec) * toGain(-taperDbPerSec * time) * ease((heldSec - time) / releaseSec)
+    )
   }
 
 const sawtooth = sustained({
@@ -54,7 +60,8 @@ export const flute = sustained({
   releaseSec: 0.06,
   scoop: 0.008,
   vibrato: 0.006,
-  breath: 0.07
+  breath: 0.07,
+  taperDbPerSec: 5
 })
 
 export const bugle = sustained({
@@ -63,7 +70,8 @@ export const bugle = sustained({
   releaseSec: 0.06,
   scoop: 0.035,
   vibrato: 0.003,
-  breath: 0.05
+  breath: 0.05,
+  taperDbPerSec: 4
 })
 
 export const synthLead: Instrument = (hz, heldSec, random) =>

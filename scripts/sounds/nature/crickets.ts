@@ -33,9 +33,10 @@ const cricket = (seconds: number, {hz, strokes, strokeSec, chirpsPerSec}: Specie
     return shape(wings, time => strokeAt(time % strokeSec))
   }
 
-  const song = scatter(seconds, {perSec: chirpsPerSec * random(0.7, 1.3), spreadDb: 3, stray: 0.2}, chirp, random)
+  // Each starts at a time of its own, or all would chirp together at the seam.
+  const timing = {perSec: chirpsPerSec * random(0.7, 1.3), spreadDb: 3, stray: 0.2, startSec: random(0, seconds)}
 
-  return waver(song, {depthDb: 6, turnSec: random(2.5, 5)}, random)
+  return waver(scatter(seconds, timing, chirp, random), {depthDb: 6, turnSec: random(2.5, 5)}, random)
 }
 
 export const crickets = (seconds: number, random: Random): Audio => {

@@ -30,11 +30,11 @@ const splinter = (random: Random): Audio => {
 
 export const fire = (seconds: number, random: Random): Audio => {
   const mix = blend(
-    [waver(noiseBand(seconds, [70, 280], random), {depthDb: 1.5, turnSec: 0.11}, random), 0],
-    [waver(noiseBand(seconds, [350, 1000], random), {depthDb: 3, turnSec: 0.16}, random), -6],
+    [waver(noiseBand(seconds, [70, 280], random), {depthDb: 1.5, turnSec: 0.11}, random), -1],
+    [waver(noiseBand(seconds, [350, 1000], random), {depthDb: 3, turnSec: 0.16}, random), -4],
     [waver(noiseBand(seconds, [2500, 6000], random), {depthDb: 5, turnSec: 1.3}, random), -20],
     [scatter(seconds, {perSec: 42, spreadDb: 26}, crackle, random), -8],
-    [scatter(seconds, {perSec: 1.8, spreadDb: 10}, splinter, random), -8],
+    [scatter(seconds, {perSec: 1.8, spreadDb: 10}, splinter, random), -10],
     [scatter(seconds, {perSec: 2.2, spreadDb: 12}, pop, random), -11]
   )
 

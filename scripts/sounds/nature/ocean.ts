@@ -8,8 +8,11 @@ import {swell} from '../signal/curves'
 import {blend, mixInto} from '../signal/mixing'
 import {noiseBand, noiseBurst} from '../signal/noise'
 
-const WAVE_SEC = 18
+const WAVE_SEC = 23
 const BREAKS_PER_WAVE = 9
+
+// The first wave is already on its way, so that a preview does not open on a lull.
+const HEAD_START_SEC = 4
 
 /** The water rises, breaks piece by piece along the shore, and drains away as foam. */
 const wave = (random: Random): Audio => {
@@ -18,7 +21,7 @@ const wave = (random: Random): Audio => {
   const surf = silence(WAVE_SEC)
 
   range(BREAKS_PER_WAVE).forEach(() => {
-    const crash = noiseBurst([random(350, 700), random(1200, 3000)], random(0.3, 0.9), random(5, 9), random)
+    const crash = noiseBurst([random(350, 700), random(1200, 3000)], random(0.3, 0.9), random(7, 12), random)
 
     mixInto(surf, crash, crestSec + random(-1, 1.4), random(0.4, 1))
   })
@@ -38,7 +41,11 @@ const farWave = (random: Random): Audio => noiseBurst([250, random(800, 1400)], 
 
 export const ocean = (seconds: number, random: Random): Audio =>
   blend(
-    [scatter(seconds, {perSec: 1 / 9.5, spreadDb: 4, stray: 0.45}, wave, random), 0],
-    [scatter(seconds, {perSec: 0.4, spreadDb: 6, stray: 1}, farWave, random), -10],
+    [
+      scatter(seconds, {perSec: 1 / 9.5, spreadDb: 4, stray: 0.45, startSec: seconds - HEAD_START_SEC}, wave, random),
+      0
+    ],
+    [scatter(seconds, {perSec: 0.4, spreadDb: 6, stray: 1}, farWave, random), -7],
+    [noiseBand(seconds, [700, 3500], random), -17],
     [noiseBand(seconds, [60, 260], random), -12]
   )

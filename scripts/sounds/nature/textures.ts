@@ -12,6 +12,8 @@ interface Timing {
   spreadDb: number
   /** How far an event may stray from an even pace, in gaps. Without it, events fall anywhere. */
   stray?: number
+  /** Where that pace begins. */
+  startSec?: number
 }
 
 /** A loop of many events, each made afresh. */
@@ -25,7 +27,7 @@ export const scatter = (
   const count = Math.round(seconds * timing.perSec)
 
   for (const index of range(count)) {
-    const atSec = ((index + random(0, timing.stray ?? count)) * seconds) / count
+    const atSec = (timing.startSec ?? 0) + ((index + random(0, timing.stray ?? count)) * seconds) / count
 
     mixInto(loop, makeEvent(random), atSec, toGain(random(-timing.spreadDb, 0)))
   }

@@ -7,11 +7,14 @@ import {filterLoop, lowpass} from '../signal/filters'
 import {blend} from '../signal/mixing'
 import {noiseBand, noiseBurst} from '../signal/noise'
 
-const ROLL_SEC = 26
-const DISTANCE_CUTOFF_HZ = 800
+const ROLL_SEC = 36
+const DISTANCE_CUTOFF_HZ = 1000
 const WINDOW_CUTOFF_HZ = 3200
 
-const clap = (random: Random): Audio => noiseBurst([90, random(250, 750)], random(0.02, 0.1), random(0.5, 1.4), random)
+// Brings the first roll forward, so that a preview reaches it.
+const HEAD_START_SEC = 5
+
+const clap = (random: Random): Audio => noiseBurst([120, random(350, 950)], random(0.02, 0.1), random(0.5, 1.4), random)
 
 /** Each stretch of the bolt is heard at its own delay, so from afar the claps run into one long roll. */
 const roll = (random: Random): Audio => {
@@ -26,5 +29,5 @@ const roll = (random: Random): Audio => {
 export const thunder = (seconds: number, random: Random): Audio =>
   blend(
     [filterLoop(rain(seconds, random), lowpass(WINDOW_CUTOFF_HZ)), 0],
-    [scatter(seconds, {perSec: 1 / 18, spreadDb: 3, stray: 0.45}, roll, random), 0]
+    [scatter(seconds, {perSec: 1 / 18, spreadDb: 3, stray: 0.7, startSec: seconds - HEAD_START_SEC}, roll, random), 1]
   )

@@ -72,7 +72,7 @@ export const BRIGHT_TUNES: Record<string, Tune> = {
           'E5:2 B4:2 G#5:3 E5:3 C#5:2 E5:4'
         ]
       },
-      {instrument: shaker, levelDb: -20, bars: ['-:2 A7:4 A7:4 A7:4 A7:2']}
+      {instrument: shaker, levelDb: -17, bars: ['-:2 A7:4 A7:4 A7:4 A7:2']}
     ]
   },
   // A swung turnaround in F, with brushes.
@@ -98,7 +98,7 @@ export const BRIGHT_TUNES: Record<string, Tune> = {
           'F4+C5+E5:3 A4+D5+G5:3 A4+C5+F5:2'
         ]
       },
-      {instrument: shaker, levelDb: -19, bars: ['G7:2 G7 G7 G7:2 G7 G7']}
+      {instrument: shaker, levelDb: -15, bars: ['G7:2 G7 G7 G7:2 G7 G7']}
     ]
   },
   // An air in 6/8, in D with a flattened seventh.

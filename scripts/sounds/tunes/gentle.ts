@@ -42,9 +42,9 @@ export const GENTLE_TUNES: Record<string, Tune> = {
         instrument: harp,
         levelDb: -5,
         bars: [
-          'F4 A4 C5 F5 G5 A5 C6 A5 G5 F5 C5 A4',
-          'E4 A4 C5 E5 G5 A5 C6 A5 G5 E5 C5 A4',
-          'F4 Bb4 D5 F5 A5 Bb5 D6 Bb5 A5 F5 D5 Bb4',
+          'F4 C5 F5 G5 A5 C6 A5 G5 F5 G5 F5 C5',
+          'A4 C5 E5 G5 A5 C6 D6 C6 A5 G5 E5 C5',
+          'Bb4 D5 F5 A5 Bb5 D6 C6 Bb5 A5 F5 D5 F5',
           'G4 C5 D5 F5 G5 Bb5 C6 G5 E5 C5:3'
         ]
       }
@@ -79,7 +79,7 @@ export const GENTLE_TUNES: Record<string, Tune> = {
     room: HALL,
     parts: [{instrument: singingBowl, levelDb: 0, bars: ['E5:3 B5:2 A5:3', 'F#5:3 C#6:2 B5:3', 'D5:2 A5 A4+E5:5']}]
   },
-  // Four gusts through six pentatonic tubes, timed so loosely that no beat is left.
+  // Gusts through six pentatonic tubes, timed so loosely that no beat is left.
   veranda: {
     beatsPerMinute: 66,
     beatsPerBar: 3,

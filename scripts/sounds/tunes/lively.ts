@@ -64,7 +64,7 @@ export const LIVELY_TUNES: Record<string, Tune> = {
           'F4:2 A4+C5:2 C4:2 G4+Bb4:2 F4:3 A4+C5:3 A4+C5:2'
         ]
       },
-      {instrument: shaker, levelDb: -12, bars: ['A7:2 A7 A7 A7:2 A7 A7 A7:2 A7 A7 A7:2 A7 A7']},
+      {instrument: shaker, levelDb: -8, bars: ['A7:2 A7 A7 A7:2 A7 A7 A7:2 A7 A7 A7:2 A7 A7']},
       {instrument: woodblock, levelDb: -12, bars: ['C7:3 C7:3 C7:4 C7:2 C7:4']}
     ]
   },
