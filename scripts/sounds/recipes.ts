@@ -1,56 +1,60 @@
-import {master, type Target} from './mastering/master'
-import {brownNoise, pinkNoise, whiteNoise} from './nature/colouredNoise'
-import {crickets} from './nature/crickets'
-import {fire} from './nature/fire'
-import {ocean} from './nature/ocean'
-import {rain} from './nature/rain'
-import {stream} from './nature/stream'
-import {thunder} from './nature/thunder'
-import {train} from './nature/train'
-import {wind} from './nature/wind'
-import type {Audio} from './signal/audio'
-import {createRandom, type Random} from './signal/createRandom'
-import {BRIGHT_TUNES} from './tunes/bright'
-import {dawnChorus} from './tunes/dawnChorus'
-import {GENTLE_TUNES} from './tunes/gentle'
-import {INSISTENT_TUNES} from './tunes/insistent'
-import {LIVELY_TUNES} from './tunes/lively'
-import {playTune} from './tunes/playTune'
+import {BRIGHT_TUNES} from './alarms/brightTunes'
+import {GENTLE_TUNES} from './alarms/gentleTunes'
+import {INSISTENT_TUNES} from './alarms/insistentTunes'
+import {LIVELY_TUNES} from './alarms/livelyTunes'
+import {renderBirdsong} from './alarms/renderBirdsong'
+import {renderTune} from './alarms/renderTune'
+import type {Audio, Renderer} from './dsp/audio'
+import {createRandom, type Random} from './dsp/createRandom'
+import {masterAudio, type MasteringTarget} from './mastering/masterAudio'
+import {renderBrownNoise, renderPinkNoise, renderWhiteNoise} from './soundscapes/colouredNoise'
+import {renderCrickets} from './soundscapes/renderCrickets'
+import {renderFire} from './soundscapes/renderFire'
+import {renderOcean} from './soundscapes/renderOcean'
+import {renderRain} from './soundscapes/renderRain'
+import {renderStream} from './soundscapes/renderStream'
+import {renderThunder} from './soundscapes/renderThunder'
+import {renderTrain} from './soundscapes/renderTrain'
+import {renderWind} from './soundscapes/renderWind'
 
 interface Recipe {
+  /** Path relative to `SOUNDS_DIRECTORY`. */
   file: string
-  make: () => Audio
+  renderSound: () => Audio
 }
 
+type LoopRenderer = (durationSec: number, random: Random) => Audio
+
 const SEED = 'lullwake'
-const ALARM_TARGET: Target = {lufs: -14, ceilingDb: -2}
-const SOUNDSCAPE_TARGET: Target = {lufs: -27, ceilingDb: -8}
+const ALARM_TARGET: MasteringTarget = {lufs: -14, ceilingDb: -2}
+const SOUNDSCAPE_TARGET: MasteringTarget = {lufs: -27, ceilingDb: -8}
 const TUNES = {...GENTLE_TUNES, ...BRIGHT_TUNES, ...LIVELY_TUNES, ...INSISTENT_TUNES}
 
-// Each file draws its own random numbers, so changing one sound leaves the others' bytes alone.
-const recipe = (file: string, target: Target, synthesise: (random: Random) => Audio): Recipe => ({
+// The generator is seeded per file, so editing one recipe does not change the bytes of another file.
+const createRecipe = (file: string, target: MasteringTarget, renderMix: Renderer): Recipe => ({
   file,
-  make: () => master(synthesise(createRandom(`${SEED} ${file}`)), target)
+  renderSound: () => masterAudio(renderMix(createRandom(`${SEED} ${file}`)), target)
 })
 
-const alarm = (id: string, play: (random: Random) => Audio): Recipe => recipe(`alarms/${id}.wav`, ALARM_TARGET, play)
+const defineAlarm = (id: string, renderMix: Renderer): Recipe =>
+  createRecipe(`alarms/${id}.wav`, ALARM_TARGET, renderMix)
 
-const soundscape = (id: string, texture: (seconds: number, random: Random) => Audio, seconds: number): Recipe =>
-  recipe(`soundscapes/${id}.wav`, SOUNDSCAPE_TARGET, random => texture(seconds, random))
+const defineSoundscape = (id: string, renderLoop: LoopRenderer, durationSec: number): Recipe =>
+  createRecipe(`soundscapes/${id}.wav`, SOUNDSCAPE_TARGET, random => renderLoop(durationSec, random))
 
 export const RECIPES: Recipe[] = [
-  ...Object.entries(TUNES).map(([id, tune]) => alarm(id, random => playTune(tune, random))),
-  alarm('dawn_chorus', dawnChorus),
-  // The rarer its events, the longer a loop has to be to go unnoticed.
-  soundscape('soft_rain', rain, 48),
-  soundscape('white_noise', whiteNoise, 24),
-  soundscape('ocean', ocean, 76),
-  soundscape('fireside', fire, 45),
-  soundscape('forest_stream', stream, 42),
-  soundscape('far_thunder', thunder, 90),
-  soundscape('night_train', train, 42),
-  soundscape('hill_wind', wind, 56),
-  soundscape('crickets', crickets, 40),
-  soundscape('pink_noise', pinkNoise, 24),
-  soundscape('brown_noise', brownNoise, 24)
+  ...Object.entries(TUNES).map(([id, tune]) => defineAlarm(id, random => renderTune(tune, random))),
+  defineAlarm('dawn_chorus', renderBirdsong),
+  // A lower event rate needs a longer loop, or the repetition is audible.
+  defineSoundscape('soft_rain', renderRain, 48),
+  defineSoundscape('white_noise', renderWhiteNoise, 24),
+  defineSoundscape('ocean', renderOcean, 76),
+  defineSoundscape('fireside', renderFire, 45),
+  defineSoundscape('forest_stream', renderStream, 42),
+  defineSoundscape('far_thunder', renderThunder, 90),
+  defineSoundscape('night_train', renderTrain, 42),
+  defineSoundscape('hill_wind', renderWind, 56),
+  defineSoundscape('crickets', renderCrickets, 40),
+  defineSoundscape('pink_noise', renderPinkNoise, 24),
+  defineSoundscape('brown_noise', renderBrownNoise, 24)
 ]

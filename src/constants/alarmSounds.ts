@@ -29,7 +29,7 @@ export interface AlarmSound {
   asset: number
 }
 
-/** Also rings in place of a song that cannot play, and from the notification when the app is closed. */
+/** Also the fallback for an unplayable song, and the notification sound when the app is closed. */
 export const DEFAULT_ALARM_SOUND: AlarmSound = {
   id: 'first_light',
   name: 'First Light',
@@ -38,7 +38,7 @@ export const DEFAULT_ALARM_SOUND: AlarmSound = {
   asset: firstLight
 }
 
-/** From gentle to insistent. */
+/** Sorted in the order of `ALARM_GROUPS`. */
 export const ALARM_SOUNDS: AlarmSound[] = [
   DEFAULT_ALARM_SOUND,
   {id: 'dewfall', name: 'Dewfall', description: 'Flowing harp', group: 'gentle', asset: dewfall},

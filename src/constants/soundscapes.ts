@@ -19,7 +19,7 @@ export interface Soundscape {
   name: string
   premium: boolean
   icon: ComponentProps<typeof Ionicons>['name']
-  /** Where the tile's gradient starts, at its top left. */
+  /** Start colour (top left) of the tile's gradient. */
   tint: string
   asset: number
 }
@@ -33,7 +33,7 @@ export const DEFAULT_SOUNDSCAPE: Soundscape = {
   asset: softRain
 }
 
-/** The free ones come first. */
+/** Sorted with the free soundscapes first. */
 export const SOUNDSCAPES: Soundscape[] = [
   DEFAULT_SOUNDSCAPE,
   {id: 'white_noise', name: 'White noise', premium: false, icon: 'radio', tint: '#484E6C', asset: whiteNoise},

@@ -1,5 +1,7 @@
-import type {Audio} from '../signal/audio'
-import type {Random} from '../signal/createRandom'
+import type {Audio} from '../dsp/audio'
+import type {Random} from '../dsp/createRandom'
 
-/** Plays one note. It may ring on for longer than it is held. */
-export type Instrument = (hz: number, heldSec: number, random: Random) => Audio
+export interface Instrument {
+  /** The result includes the note's decay, so it can be longer than `durationSec`. */
+  renderNote: (hz: number, durationSec: number, random: Random) => Audio
+}

@@ -1,24 +1,28 @@
 import {range} from 'd3-array'
 
-import {type Audio, toSamples} from '../signal/audio'
-import {ease} from '../signal/curves'
+import {type Audio, toSamples, wrapIndex} from '../dsp/audio'
+import {easeCosine} from '../dsp/curves'
 
-const DIP_REACH = toSamples(0.015)
-const DIP = range(-DIP_REACH, DIP_REACH + 1).map(offset => ({offset, depth: ease(1 - Math.abs(offset) / DIP_REACH)}))
+const WINDOW_RADIUS = toSamples(0.015)
 
-/** Dips a loop's level smoothly around each sample over the ceiling, which keeps the wave's shape. */
+const HANN_WINDOW = range(-WINDOW_RADIUS, WINDOW_RADIUS + 1).map(offset => ({
+  offset,
+  weight: easeCosine(1 - Math.abs(offset) / WINDOW_RADIUS)
+}))
+
+/** Look-ahead limiter: reduces the gain over a Hann window around each sample whose magnitude exceeds `ceiling`. */
 export const limitPeaks = (loop: Audio, ceiling: number): Audio => {
-  const cuts = new Float64Array(loop.length)
+  const gainReductions = new Float64Array(loop.length)
 
-  loop.forEach((sample, index) => {
+  loop.forEach((sample, peakIndex) => {
     if (Math.abs(sample) <= ceiling) return
 
-    for (const {offset, depth} of DIP) {
-      const position = (index + offset + loop.length) % loop.length
+    for (const {offset, weight} of HANN_WINDOW) {
+      const index = wrapIndex(loop, peakIndex + offset)
 
-      cuts[position] = Math.max(cuts[position], depth * (1 - ceiling / Math.abs(sample)))
+      gainReductions[index] = Math.max(gainReductions[index], weight * (1 - ceiling / Math.abs(sample)))
     }
   })
 
-  return loop.map((sample, index) => sample * (1 - cuts[index]))
+  return loop.map((sample, index) => sample * (1 - gainReductions[index]))
 }
