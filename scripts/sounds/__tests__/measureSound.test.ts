@@ -1,4 +1,4 @@
-import {applyEnvelope, sampleCurve, TWO_PI} from '../dsp/audio'
+import {applyEnvelope, createSilence, sampleCurve, TWO_PI} from '../dsp/audio'
 import {measureSound} from '../measurement/measureSound'
 
 const renderSine = (hz, phase = 0) => sampleCurve(1, time => Math.sin(TWO_PI * hz * time + phase))
@@ -31,6 +31,10 @@ test('seamClickRatio is over 1 for a truncated cycle', () => {
 
 test('leadInMs is the duration of the initial silence', () => {
   expect(measureSound(muteStart(renderSine(440), 0.15)).leadInMs).toBeCloseTo(150, 0)
+})
+
+test('leadInMs is the whole duration of a silent signal', () => {
+  expect(measureSound(createSilence(1)).leadInMs).toBe(1000)
 })
 
 test('seamStepDb is -6 when 150 ms of the first 200 ms are silent', () => {

@@ -1,7 +1,7 @@
 import {addDamper} from './addDamper'
 import {createModalInstrument} from './createModalInstrument'
 import type {Instrument} from './Instrument'
-import {TWO_PI, applyEnvelope} from '../dsp/audio'
+import {applyEnvelope, TWO_PI} from '../dsp/audio'
 
 const TREMOLO_HZ = 4.6
 const TREMOLO_DEPTH = 0.25

@@ -1,23 +1,19 @@
-import {SECOND_MS} from '@constants/time'
-
+import {measureLeadIn} from './measureLeadIn'
 import {measureLoudness} from './measureLoudness'
 import {measureSeam, type SeamMetrics} from './measureSeam'
 import {measureTruePeak} from './measureTruePeak'
 import {type Audio, measureRms, toSeconds} from '../dsp/audio'
-import {toGain} from '../dsp/decibels'
 import {cascadeFilters, createHighpass} from '../dsp/filters'
 
 interface SoundMetrics extends SeamMetrics {
   durationSec: number
   lufs: number
   truePeakDb: number
-  /** Time of the first sample above `ONSET_THRESHOLD`. */
   leadInMs: number
   /** Fraction of the energy above `SPEAKER_CUTOFF_HZ`, the assumed lower limit of a phone speaker. */
   speakerFraction: number
 }
 
-const ONSET_THRESHOLD = toGain(-40)
 const SPEAKER_CUTOFF_HZ = 400
 
 // Q of each second-order section of an eighth-order Butterworth filter.
@@ -30,7 +26,7 @@ export const measureSound = (audio: Audio): SoundMetrics => {
     durationSec: toSeconds(audio.length),
     lufs: measureLoudness(audio),
     truePeakDb: measureTruePeak(audio),
-    leadInMs: toSeconds(audio.findIndex(sample => Math.abs(sample) > ONSET_THRESHOLD)) * SECOND_MS,
+    leadInMs: measureLeadIn(audio),
     speakerFraction: (measureRms(speakerBand) / measureRms(audio)) ** 2,
     ...measureSeam(audio)
   }

@@ -1,4 +1,4 @@
-import {range, sum} from 'd3-array'
+import {max, range} from 'd3-array'
 
 import {type Audio, wrapIndex} from '../dsp/audio'
 import {toDecibels} from '../dsp/decibels'
@@ -20,22 +20,26 @@ const KERNELS = range(-0.5, 0.5, 1 / OVERSAMPLING_FACTOR).map(phase =>
   TAP_OFFSETS.map(offset => computeLanczos(offset - phase))
 )
 
-/** Maximum interpolated magnitude within half a sample of `index`. */
-const interpolatePeak = (loop: Audio, index: number): number => {
-  const samples = TAP_OFFSETS.map(offset => loop[wrapIndex(loop, index + offset)])
+const interpolateSample = (loop: Audio, index: number, kernel: number[]): number => {
+  let value = 0
 
-  return Math.max(...KERNELS.map(kernel => Math.abs(sum(kernel, (weight, tapIndex) => weight * samples[tapIndex]))))
+  for (let tapIndex = 0; tapIndex < kernel.length; tapIndex++)
+    value += kernel[tapIndex] * loop[wrapIndex(loop, index + TAP_OFFSETS[tapIndex])]
+
+  return value
 }
 
 /** Peak level of `loop` in dBTP, including inter-sample peaks. */
 export const measureTruePeak = (loop: Audio): number => {
-  const samplePeak = loop.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0)
+  const samplePeak = max(loop, Math.abs) ?? 0
 
   let truePeak = samplePeak
 
-  loop.forEach((sample, index) => {
-    if (Math.abs(sample) > CANDIDATE_FRACTION * samplePeak) truePeak = Math.max(truePeak, interpolatePeak(loop, index))
-  })
+  for (let index = 0; index < loop.length; index++) {
+    if (Math.abs(loop[index]) <= CANDIDATE_FRACTION * samplePeak) continue
+
+    for (const kernel of KERNELS) truePeak = Math.max(truePeak, Math.abs(interpolateSample(loop, index, kernel)))
+  }
 
   return toDecibels(truePeak)
 }
