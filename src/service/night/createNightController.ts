@@ -1,6 +1,7 @@
 import {NightRecord} from '@data/models/Night'
 import {NightConfig} from '@data/models/OpenNight'
 
+
 import {AudioSession} from '../audio/createAudioSession'
 import {createRetrier} from '../clock/createRetrier'
 import {Services} from '../Services'
@@ -11,9 +12,12 @@ import {createOpenNight} from './createOpenNight'
 import {isNightExpired, getLastEpochEnd} from './nightExpiry'
 import {readOpenNights, StoredNight} from './readOpenNights'
 import {ActiveNight, startNightSession, NightSession} from './startNightSession'
+import {runWithTimeout} from '../clock/timers'
 
 // On resume from suspension, a tick can start the alarm just before the foreground event arrives.
 const RESUME_RACE_MS = 3000
+// Hanging storage must not keep the night's screen open.
+const SAVE_TIMEOUT_MS = 3000
 
 type EndReason = 'saved' | 'discarded' | 'interrupted'
 
@@ -71,7 +75,9 @@ export const createNightController = (
     const record = toRecord(stored, endReason, clock.now())
     const reportResult = (isStored: boolean): void => onEnd({endReason, nightId: record?.id ?? null, isStored})
 
-    if (!(await writer.close(record, () => reportResult(true)))) reportResult(false)
+    const isStored = await runWithTimeout(clock, SAVE_TIMEOUT_MS, () => writer.close(record, () => reportResult(true)))
+
+    if (!isStored) reportResult(false)
   }
 
   const endNight = async (endReason: EndReason): Promise<void> => {
