@@ -8,7 +8,10 @@ const findLayoutFaults = () => {
   for (const text of [...document.querySelectorAll('body [dir="auto"]')].filter(isVisible)) {
     const {left, right} = text.getBoundingClientRect()
 
+    const parentWidth = text.parentElement.getBoundingClientRect().width
+
     if (left < -1 || right > innerWidth + 1) faults.push(`Text outside the window: ${text.textContent}`)
+    if (right - left > parentWidth + 1) faults.push(`Text wider than its parent: ${text.textContent}`)
   }
 
   for (const chart of [...document.querySelectorAll('svg')].filter(isVisible)) {
@@ -21,10 +24,13 @@ const findLayoutFaults = () => {
       const hasOverlap = labels
         .slice(index + 1)
         .map(other => other.getBoundingClientRect())
-        .some(other => box.left < other.right && other.left < box.right && Math.abs(box.top - other.top) < box.height * 0.8)
+        .some(
+          other => box.left < other.right && other.left < box.right && Math.abs(box.top - other.top) < box.height * 0.8
+        )
 
       if (hasOverlap) faults.push(`Chart labels overlap: ${label.textContent}`)
-      if (box.left < frame.left - 1 || box.right > frame.right + 1) faults.push(`Chart label clipped: ${label.textContent}`)
+      if (box.left < frame.left - 1 || box.right > frame.right + 1)
+        faults.push(`Chart label clipped: ${label.textContent}`)
     }
   }
 

@@ -2,6 +2,7 @@ import {ReactElement, ReactNode} from 'react'
 import {View} from 'react-native'
 
 import {layout} from '@styles/layout'
+import {useIsCompactLayout} from '@styles/useIsCompactLayout'
 import {formatDate} from '@utility/formatDate'
 
 import {AppText} from './AppText'
@@ -17,7 +18,7 @@ export const DatedTitle = ({date, title, children}: Props): ReactElement => (
   <View style={layout.row}>
     <View style={layout.fill}>
       <AppText type="caption" tone="quiet">
-        {formatDate(date, 'long')}
+        {formatDate(date, useIsCompactLayout() ? 'short' : 'title')}
       </AppText>
 
       <Heading type="title">{title}</Heading>

@@ -20,13 +20,17 @@ interface Props {
 
 export const ProgressRing = ({size, thickness, progress, tone, children}: Props): ReactElement => {
   const radius = (size - thickness) / 2
+  // Centres the rounded start cap at the top.
+  const startTurns = -thickness / (4 * Math.PI * radius)
 
   return (
     <View style={{width: size, height: size}}>
       <RoundSvg size={size}>
         <Circle r={radius} stroke={COLORS.line} strokeWidth={thickness} fill="none" />
 
-        {progress > 0 && <Path d={buildRingPath(radius, thickness, 0, progress)} fill={COLORS[tone]} />}
+        {progress > 0 && (
+          <Path d={buildRingPath(radius, thickness, startTurns, startTurns + progress)} fill={COLORS[tone]} />
+        )}
       </RoundSvg>
 
       <View style={layout.overlay}>{children}</View>

@@ -1,4 +1,4 @@
-import {ReactElement, useState} from 'react'
+import {ReactElement, useContext, useRef, useState} from 'react'
 import {StyleSheet, TextInput, TextInputProps, View} from 'react-native'
 
 import {FieldValues, useController, UseControllerProps} from 'react-hook-form'
@@ -12,6 +12,7 @@ import {FONTS, TYPE} from '@styles/type'
 
 import {AppText} from './AppText'
 import {Callout} from './Callout'
+import {FieldFocusContext} from './Page/PageScrollView'
 
 interface Props<Form extends FieldValues>
   extends TextInputProps, Pick<UseControllerProps<Form>, 'control' | 'name' | 'rules'> {
@@ -27,8 +28,16 @@ export const TextField = <Form extends FieldValues>(props: Props<Form>): ReactEl
   const [isFocused, setIsFocused] = useState(false)
   const fontSize = TYPE.body.size * useTextScale()
 
+  const container = useRef<View>(null)
+  const setFocusedField = useContext(FieldFocusContext)
+
+  const handleFocusChange = (hasFocus: boolean): void => {
+    setIsFocused(hasFocus)
+    setFocusedField?.(hasFocus ? container.current : null)
+  }
+
   return (
-    <View style={layout.stack}>
+    <View ref={container} collapsable={false} style={layout.stack}>
       <AppText type="cardTitle">{label}</AppText>
 
       <View style={[surfaces.card, styles.box, isFocused && styles.focused, fieldState.invalid && styles.invalid]}>
@@ -37,8 +46,8 @@ export const TextField = <Form extends FieldValues>(props: Props<Form>): ReactEl
           aria-label={label}
           value={value}
           onChangeText={onChange}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => handleFocusChange(true)}
+          onBlur={() => handleFocusChange(false)}
           keyboardAppearance="dark"
           placeholderTextColor={COLORS.quiet}
           style={[styles.input, {fontSize}, input.multiline && styles.tall]}

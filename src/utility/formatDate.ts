@@ -3,6 +3,7 @@ import {parseISO} from 'date-fns/parseISO'
 
 const PATTERNS = {
   long: 'EEEE, d MMMM',
+  title: 'EEEE, d MMM',
   short: 'EEE d MMM',
   withYear: 'd MMM yyyy',
   weekdayAndDay: 'EEE d',

@@ -1,13 +1,13 @@
 import {ReactElement, ReactNode} from 'react'
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native'
+import {KeyboardAvoidingView, View} from 'react-native'
 
 import {useSafeAreaInsets} from 'react-native-safe-area-context'
 
 import {layout} from '@styles/layout'
 import {SPACE} from '@styles/metrics'
-import {surfaces} from '@styles/surfaces'
 
 import styles from './index.styled'
+import {PageScrollView} from './PageScrollView'
 
 interface Props {
   header?: ReactNode
@@ -33,13 +33,7 @@ export const Page = ({header, footer, backdrop, isTab, isFixed, children}: Props
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         {header && <View style={styles.header}>{header}</View>}
 
-        {isFixed ? (
-          children
-        ) : (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={surfaces.pageContent}>
-            {children}
-          </ScrollView>
-        )}
+        {isFixed ? children : <PageScrollView hasFooter={Boolean(footer)}>{children}</PageScrollView>}
 
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>

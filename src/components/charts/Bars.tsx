@@ -22,16 +22,23 @@ export interface Bar {
 interface Props {
   plot: Plot
   bars: Bar[]
+  maxRadius?: number
 }
 
 /** Plain, stacked or floating bars, as one path for each colour. */
-export const Bars = ({plot: {toX, toY, columnWidth}, bars}: Props): ReactNode => {
+export const Bars = ({plot: {toX, toY, columnWidth}, bars, maxRadius}: Props): ReactNode => {
   const width = columnWidth * BAR_WIDTH_RATIO
 
   const buildBarPath = ({column, from, to}: Bar): string => {
     const height = Math.max(MIN_HEIGHT, Math.abs(toY(from) - toY(to)))
 
-    return buildRoundedRectPath(toX(column) - width / 2, Math.max(toY(from), toY(to)) - height, width, height)
+    return buildRoundedRectPath(
+      toX(column) - width / 2,
+      Math.max(toY(from), toY(to)) - height,
+      width,
+      height,
+      maxRadius
+    )
   }
 
   return groups(bars, bar => bar.tone).map(([tone, group]) => (

@@ -2,7 +2,8 @@ import {pairs} from 'd3-array'
 
 import {clamp} from '@utility/clamp'
 
-const MIN_GAP = 3
+// Longer labels need a wider gap to read as separate.
+const GAP_PER_CHARACTER = 3
 
 export interface AxisLabel {
   x: number
@@ -17,7 +18,9 @@ export const fitLabels = (labels: AxisLabel[], width: number, measureText: (text
     const visible = clamped.filter((_, index) => index % stride === 0)
 
     const hasNoOverlap = pairs(visible).every(
-      ([left, right]) => right.x - left.x >= (measureText(left.text) + measureText(right.text)) / 2 + MIN_GAP
+      ([left, right]) =>
+        right.x - left.x >=
+        (measureText(left.text) + measureText(right.text)) / 2 + (left.text.length - 1) * GAP_PER_CHARACTER
     )
 
     if (hasNoOverlap) return visible

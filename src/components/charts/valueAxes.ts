@@ -9,6 +9,7 @@ type Values = (number | null)[]
 // More steps would make the tick labels overlap at the largest text size.
 const MAX_STEPS = 4
 const MINUTE_STEPS = [5, 10, 15, 60, 120, 240, 360, 480, 720, 1440]
+const MIN_DURATION_SPAN = 10
 const PULSE_STEPS = [5, 10, 20, 50, 100]
 
 /** Returns ticks for the smallest of `steps` that covers `low` to `high` in at most `MAX_STEPS` steps. */
@@ -28,8 +29,15 @@ export const PERCENT_AXIS = toAxis([0, 50, 100], String)
 
 export const MOOD_AXIS: ValueAxis = {domain: [0, 5], ticks: [1, 3, 5], format: String}
 
-export const createDurationAxis = (minutes: Values): ValueAxis =>
-  toAxis(computeTicks(0, max(minutes, value => value) || 10, MINUTE_STEPS), tick => (tick ? formatDuration(tick) : '0'))
+export const createDurationAxis = (minutes: Values): ValueAxis => {
+  const top = Math.max(MIN_DURATION_SPAN, max(minutes, value => value) ?? 0)
+
+  return {
+    domain: [0, top],
+    ticks: computeTicks(0, top, MINUTE_STEPS).filter(tick => tick <= top),
+    format: tick => (tick === 0 ? '0' : formatDuration(tick))
+  }
+}
 
 export const createPulseAxis = (bpms: Values): ValueAxis => {
   const [low = 60, high = 60] = extent(bpms, bpm => bpm)

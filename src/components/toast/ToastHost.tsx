@@ -27,4 +27,6 @@ export const ToastHost = (): ReactElement => (
   <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACE.md} />
 )
 
-const styles = StyleSheet.create({toast: {width: '92%', borderColor: COLORS.dusk, backgroundColor: COLORS.line}})
+const styles = StyleSheet.create({
+  toast: {width: '92%', borderColor: COLORS.dusk, backgroundColor: COLORS.line, pointerEvents: 'none'}
+})

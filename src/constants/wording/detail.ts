@@ -45,7 +45,7 @@ export const DETAIL_TEXT = {
   capped: (points: number): string => `That makes ${points} points. The score stops at 100.`,
   sleepless: 'There were no ten unbroken minutes of sleep, so the score is 0.',
   edit: 'Edit',
-  scrubHint: 'Touch the graph to read a moment',
+  scrubHint: 'Touch the graph to read it',
   compare: 'Compare with another night',
   share: 'Share night',
   delete: 'Delete night',

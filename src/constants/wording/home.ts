@@ -12,6 +12,7 @@ export const HOME_TEXT = {
   alarmSound: 'Alarm',
   soundscape: 'Soundscape',
   alarmIsOff: 'The alarm is off until you start the night.',
+  alarmIsOffShort: 'The alarm is off until you start.',
   start: 'Start night',
   startWithoutAlarm: 'Track without an alarm',
 

@@ -4,7 +4,7 @@ import {SPACE} from '@styles/metrics'
 
 export default StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', paddingVertical: SPACE.sm},
-  name: {flex: 1},
+  name: {width: '31%'},
   nameOnOwnLine: {width: '100%'},
-  cell: {flex: 1.1, alignItems: 'flex-end'}
+  cell: {flexGrow: 1, flexBasis: '34%', alignItems: 'flex-end'}
 })

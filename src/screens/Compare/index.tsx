@@ -49,7 +49,7 @@ export const CompareScreen = ({navigation, route}: ScreenProps<'Compare'>): Reac
             aria-label={`${COMPARE_TEXT.sides[side]}: ${formatDay(date, today)}`}
             onPress={() => setPickingSide(side)}
             style={layout.fill}>
-            <AppText type="control" style={layout.fill}>
+            <AppText type="control" maxSize={18} style={layout.fill}>
               {formatDay(date, today)}
             </AppText>
 

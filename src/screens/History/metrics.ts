@@ -12,6 +12,8 @@ export interface Measure {
   format: (value: number) => string
   formatChange: (size: number) => string
   decimals?: number
+  /** The direction of change that is shown as an improvement, if any. */
+  better?: 'more' | 'less'
 }
 
 export interface Metric extends Measure {
@@ -24,12 +26,13 @@ export interface Metric extends Measure {
 const AS_DURATION = {format: formatDuration, formatChange: formatDuration, createAxis: createDurationAxis}
 
 export const METRICS: Record<'asleep' | 'snoring' | 'quality' | 'pulse' | 'mood', Metric> = {
-  asleep: {title: TREND_TEXT.asleep, tone: 'action', select: sleep => sleep.asleepMin, ...AS_DURATION},
-  snoring: {title: TREND_TEXT.snoring, tone: 'light', select: sleep => sleep.snoreMin, ...AS_DURATION},
+  asleep: {title: TREND_TEXT.asleep, tone: 'action', select: sleep => sleep.asleepMin, better: 'more', ...AS_DURATION},
+  snoring: {title: TREND_TEXT.snoring, tone: 'light', select: sleep => sleep.snoreMin, better: 'less', ...AS_DURATION},
   quality: {
     title: TREND_TEXT.quality,
     tone: 'rem',
     select: sleep => sleep.qualityPct,
+    better: 'more',
     format: percent => `${percent}%`,
     formatChange: TREND_TEXT.points,
     createAxis: () => PERCENT_AXIS
@@ -47,6 +50,7 @@ export const METRICS: Record<'asleep' | 'snoring' | 'quality' | 'pulse' | 'mood'
     title: TREND_TEXT.mood,
     tone: 'dawn',
     select: sleep => sleep.mood,
+    better: 'more',
     format: TREND_TEXT.moodOutOf,
     formatChange: String,
     decimals: 1,

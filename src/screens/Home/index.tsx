@@ -8,35 +8,40 @@ import {HOME_TEXT} from '@constants/wording/home'
 import {readLatestNight} from '@service/history/readNights'
 import {useStoreValue} from '@store/AppContext'
 import {useRecords} from '@store/history/useRecords'
+import {useIsCompactLayout} from '@styles/useIsCompactLayout'
 
 import {LastNightPill} from './components/LastNightPill'
 import {NightEndNotice} from './components/NightEndNotice'
 import {SoundRows} from './components/SoundRows'
 import {StartDialog} from './components/StartDialog'
 import {WakeTime} from './components/WakeTime'
+import styles from './index.styled'
 import {useNightStart} from './useNightStart'
 
 export const HomeScreen = (): ReactElement => {
   const today = useStoreValue('device', state => state.today)
   const latest = useRecords(readLatestNight).value
   const {pending, requestStart, confirmStart, cancelStart, isChecking} = useNightStart()
+  const isCompact = useIsCompactLayout()
+
+  const emptyState = latest === null && (
+    <AppText type="caption" tone="quiet" style={!isCompact && styles.besideTitle}>
+      {HOME_TEXT.empty}
+    </AppText>
+  )
 
   const header = (
     <DatedTitle date={today} title={HOME_TEXT.title}>
       {latest && <LastNightPill night={latest} today={today} />}
+
+      {!isCompact && emptyState}
     </DatedTitle>
   )
 
   const footer = (
     <>
-      {latest === null && (
-        <AppText type="caption" isCentred>
-          {HOME_TEXT.empty}
-        </AppText>
-      )}
-
       <AppText type="caption" tone="quiet" isCentred>
-        {HOME_TEXT.alarmIsOff}
+        {isCompact ? HOME_TEXT.alarmIsOffShort : HOME_TEXT.alarmIsOff}
       </AppText>
 
       <PillButton label={HOME_TEXT.start} icon="moon" isBusy={isChecking} onPress={() => requestStart('full')} />
@@ -45,6 +50,8 @@ export const HomeScreen = (): ReactElement => {
 
   return (
     <Page isTab header={header} footer={footer}>
+      {isCompact && emptyState}
+
       <NightEndNotice />
 
       <WakeTime />

@@ -12,7 +12,8 @@ import {NightWithPulse} from '@data/models/Night'
 import {useStoreValue} from '@store/AppContext'
 import {useNight} from '@store/history/useNight'
 import {useIsNightLocked} from '@store/premium/useIsNightLocked'
-import {formatNightDates} from '@utility/formatDate'
+import {useIsCompactLayout} from '@styles/useIsCompactLayout'
+import {formatDay, formatNightDates} from '@utility/formatDate'
 import {getLocalDate} from '@utility/wallClock'
 
 import {DiaryCard} from './components/DiaryCard'
@@ -28,8 +29,10 @@ export const NightDetailScreen = ({navigation, route}: ScreenProps<'NightDetail'
   const loadable = useNight(route.params.nightId)
   const isLocked = useIsNightLocked(route.params.nightId)
 
+  const isCompact = useIsCompactLayout()
+
   const formatTitle = ({startAt, timeZone, date}: NightWithPulse): string =>
-    formatNightDates(getLocalDate(Date.parse(startAt), timeZone), date, today)
+    isCompact ? formatDay(date, today) : formatNightDates(getLocalDate(Date.parse(startAt), timeZone), date, today)
 
   const renderNight = (night: NightWithPulse | null): ReactNode => {
     if (!night) return <StateMessage icon="moon" title={DETAIL_TEXT.missingTitle} body={DETAIL_TEXT.missingBody} />

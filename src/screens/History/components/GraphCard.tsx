@@ -1,18 +1,16 @@
 import {ReactElement, ReactNode, useMemo, useState} from 'react'
-import {View} from 'react-native'
 
 import {Period} from '@analysis/trends/period'
-import {AppText} from '@components/AppText'
 import {Card} from '@components/Card'
 import {DayChart} from '@components/charts/DayChart'
 import {GapMarks} from '@components/charts/GapMarks'
 import {Plot, ValueAxis} from '@components/charts/Plot'
 import {TREND_TEXT} from '@constants/wording/trends'
 import {Trends} from '@service/history/readTrends'
-import {layout} from '@styles/layout'
 import {formatDate} from '@utility/formatDate'
 
 import {CardFigures} from '../describeMeasure'
+import {CardSummary} from './CardSummary'
 import {DayReadout} from './DayReadout'
 
 interface Props {
@@ -50,21 +48,7 @@ export const GraphCard = ({title, trends, figures, axis, goal, action, renderPlo
 
   return (
     <Card title={title} aside={action}>
-      <View accessible>
-        <View style={layout.baseline}>
-          <AppText type="heading">{average}</AppText>
-
-          {change && (
-            <AppText type="control" tone="quiet">
-              {change}
-            </AppText>
-          )}
-        </View>
-
-        <AppText type="caption" tone="quiet">
-          {basis}
-        </AppText>
-      </View>
+      <CardSummary figures={figures} basis={basis} />
 
       <DayChart
         summary={summary}

@@ -10,6 +10,7 @@ import {createDurationAxis} from '@components/charts/valueAxes'
 import {TREND_TEXT} from '@constants/wording/trends'
 import {STAGES} from '@data/models/Stage'
 import {Trends} from '@service/history/readTrends'
+import {formatDuration} from '@utility/formatDuration'
 
 import {describeMeasure} from '../describeMeasure'
 import {Measure} from '../metrics'
@@ -18,9 +19,10 @@ import {GraphCard} from './GraphCard'
 const BOTTOM_UP = [...STAGES].reverse()
 
 const DEEP_AND_REM: Measure = {
-  select: ({stageMin, asleepMin}) => (100 * (stageMin.deep + stageMin.rem)) / Math.max(1, asleepMin),
-  format: TREND_TEXT.deepAndRem,
-  formatChange: TREND_TEXT.points
+  select: ({stageMin}) => stageMin.deep + stageMin.rem,
+  format: minutes => TREND_TEXT.deepAndRem(formatDuration(minutes)),
+  formatChange: formatDuration,
+  better: 'more'
 }
 
 const toStack = ({sleep}: Day, column: number): Bar[] => {
@@ -42,7 +44,7 @@ export const StageMixCard = ({trends}: {trends: Trends}): ReactElement => {
       trends={trends}
       figures={describeMeasure(trends, DEEP_AND_REM)}
       axis={createDurationAxis(bars.map(({to}) => to))}
-      renderPlot={plot => <Bars plot={plot} bars={bars} />}>
+      renderPlot={plot => <Bars plot={plot} bars={bars} maxRadius={1.5} />}>
       <StageLegend
         rows={STAGES.map(stage => ({
           stage,

@@ -45,7 +45,7 @@ export const FactTiles = ({night}: {night: NightWithPulse}): ReactNode => {
           <View style={layout.row}>
             <Icon name={icon} tone={tone} size={20} />
 
-            <AppText type="caption" tone="quiet">
+            <AppText type="caption" tone="quiet" style={layout.shrink}>
               {label}
             </AppText>
           </View>

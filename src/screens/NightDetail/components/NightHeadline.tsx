@@ -10,6 +10,7 @@ import {DETAIL_TEXT, OUTCOME_TEXT} from '@constants/wording/detail'
 import {Night} from '@data/models/Night'
 import {useTimeFormat} from '@store/device/useTimeFormat'
 import {layout} from '@styles/layout'
+import {useIsCompactLayout} from '@styles/useIsCompactLayout'
 import {formatDuration} from '@utility/formatDuration'
 
 import styles from '../index.styled'
@@ -17,6 +18,7 @@ import styles from '../index.styled'
 export const NightHeadline = ({night}: {night: Night}): ReactElement => {
   const format = useTimeFormat()
   const isStaged = night.stageRuns.length > 0
+  const detailType = useIsCompactLayout() ? 'caption' : 'body'
   const total = formatDuration(night.totalMin)
 
   return (
@@ -29,9 +31,13 @@ export const NightHeadline = ({night}: {night: Night}): ReactElement => {
             {isStaged ? formatDuration(getAsleepMinutes(night)) : total}
           </AppText>
 
-          <AppText tone="quiet">{isStaged ? DETAIL_TEXT.asleepOf(total) : DETAIL_TEXT.inBed}</AppText>
+          <AppText type={detailType} tone="quiet">
+            {isStaged ? DETAIL_TEXT.asleepOf(total) : DETAIL_TEXT.inBed}
+          </AppText>
 
-          <AppText tone="quiet">{format.formatRange(night.startAt, night.endAt, night.timeZone)}</AppText>
+          <AppText type={detailType} tone="quiet">
+            {format.formatRange(night.startAt, night.endAt, night.timeZone)}
+          </AppText>
         </View>
       </View>
 

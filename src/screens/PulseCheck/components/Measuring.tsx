@@ -18,6 +18,7 @@ import {layout} from '@styles/layout'
 
 import styles from '../index.styled'
 import {Countdown} from './Countdown'
+import {Vignette} from './Vignette'
 import {Waveform} from './Waveform'
 
 const RING_TO_LENS = 52
@@ -49,7 +50,7 @@ export const Measuring = ({onResult, onError}: Props): ReactElement => {
         <View style={[styles.lens, {width: size - RING_TO_LENS, height: size - RING_TO_LENS}]}>
           <PulseCamera isExposureLocked={isCounting} onSample={live.getState().addSample} onError={onError} />
 
-          <View style={styles.lensShade} />
+          <Vignette />
         </View>
 
         <Countdown live={live} size={size} />

@@ -39,6 +39,8 @@ export const Dial = ({minute, nowMinute, windowMin, timeLeft, onDrag, onSet}: Pr
   const size = Math.round(clamp(useWindowDimensions().height * 0.345, DIAL_SIZE.min, DIAL_SIZE.max))
   const gesture = useDialGesture({size, minute, onDrag, onSet})
   const time = useTimeFormat().formatMinute(minute)
+  // "10:30 AM" is wider than "07:00" or "7:00 AM".
+  const timeWidthEm = time.length > 7 ? 3.7 : 3.1
   const applyStep = (action: string): void => onSet(minute + (STEPS.find(({name}) => name === action)?.minutes ?? 0))
 
   return (
@@ -61,7 +63,7 @@ export const Dial = ({minute, nowMinute, windowMin, timeLeft, onDrag, onSet}: Pr
           <DialHands size={size} minute={minute} nowMinute={nowMinute} windowMin={windowMin} />
 
           <View style={layout.overlay}>
-            <BigTime time={time} type="dial" maxSize={(size - 140) / (time.length > 5 ? 3.9 : 3.1)} />
+            <BigTime time={time} type="dial" maxSize={(size - 140) / timeWidthEm} />
 
             <AppText type="caption" tone="quiet" maxSize={17}>
               {timeLeft}
