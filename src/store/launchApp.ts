@@ -35,6 +35,9 @@ export const launchApp = (services: Services): LaunchedApp => {
     history.subscribe((state, previous) => {
       if (state.revision !== previous.revision) void health.getState().actions.syncHealth()
     })
+    services.network.subscribe(isOnline => {
+      if (isOnline) runBackgroundSync()
+    })
     services.appState.subscribe(isActive => {
       if (isActive) void device.getState().actions.refresh().then(runBackgroundSync)
     })

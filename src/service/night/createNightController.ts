@@ -1,7 +1,6 @@
 import {NightRecord} from '@data/models/Night'
 import {NightConfig} from '@data/models/OpenNight'
 
-
 import {AudioSession} from '../audio/createAudioSession'
 import {createRetrier} from '../clock/createRetrier'
 import {Services} from '../Services'
@@ -115,7 +114,7 @@ export const createNightController = (
     },
 
     recoverNight: createRetrier(clock, async () => {
-      for (const stored of await readOpenNights(database)) {
+      for (const stored of await readOpenNights(database, clock.getTimeZone())) {
         if (seenIds.has(stored.night.id)) continue
 
         if (!current && !isNightExpired(stored.night, stored.epochs, clock.now())) startSession(stored)

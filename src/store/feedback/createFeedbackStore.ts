@@ -23,10 +23,6 @@ export type FeedbackStore = StoreApi<FeedbackState>
 export const createFeedbackStore = (services: Services): FeedbackStore => {
   const sendQueued = createRetrier(services.clock, () => sendQueuedFeedback(services), RETRY_MS)
 
-  services.network.subscribe(isOnline => {
-    if (isOnline) void sendQueued()
-  })
-
   return createStore<FeedbackState>()(set => ({
     draft: '',
 
