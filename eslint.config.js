@@ -20,7 +20,7 @@ const layerRule = (layer, above, ...more) => ({
       'error',
       {
         patterns: [
-          {regex: `^@(${[...above, 'dev'].join('|')})/`, message: `${layer}/ may not import this layer.`},
+          {regex: `^@(${[...above, 'dev', 'test'].join('|')})/`, message: `${layer}/ may not import this layer.`},
           {regex: '^(\\.\\./){2}', message: 'Reach other folders through their alias.'},
           ...more
         ]
@@ -52,7 +52,7 @@ module.exports = defineConfig([
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
           pathGroups: [
             {pattern: '{react,react-native}', group: 'external', position: 'before'},
-            {pattern: `@{${[...LAYERS, ...BASE_LAYERS, 'assets', 'dev']}}/**`, group: 'internal'}
+            {pattern: `@{${[...LAYERS, ...BASE_LAYERS, 'assets', 'dev', 'test']}}/**`, group: 'internal'}
           ],
           pathGroupsExcludedImportTypes: []
         }

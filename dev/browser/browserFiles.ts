@@ -9,7 +9,7 @@ export const browserFiles: Files = {
   readText: async ({uri}) => (await fetch(uri)).text(),
   clearCache: async () => downloadUrls.splice(0).forEach(URL.revokeObjectURL),
 
-  progress: async ({name, mimeType, write}) => {
+  share: async ({name, mimeType, write}) => {
     const chunks: string[] = []
 
     await write(text => chunks.push(text))

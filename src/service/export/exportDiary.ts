@@ -17,7 +17,7 @@ const formatCsvRows = (rows: unknown[][]): string =>
 
 /** Shares every night as a CSV sleep diary, newest first. */
 export const exportDiary = ({database, files}: Services, today: string): Promise<void> =>
-  files.progress({
+  files.share({
     name: `lullwake-diary-${today}.csv`,
     mimeType: 'text/csv',
 

@@ -9,7 +9,7 @@ export const exportSnapshot = (
   preferences: PreferenceRecord[],
   today: string
 ): Promise<void> =>
-  files.progress({
+  files.share({
     name: `lullwake-snapshot-${today}.json`,
     mimeType: 'application/json',
 

@@ -10,7 +10,7 @@ export const shareNight = (files: Files, night: NightWithPulse): Promise<void> =
     (read(night) ?? '') === '' ? [] : `${name}: ${read(night)}`
   )
 
-  return files.progress({
+  return files.share({
     name: `lullwake-night-${night.date}.txt`,
     mimeType: 'text/plain',
     write: async append => append(`${lines.join('\n')}\n\n${DATA_TEXT.sharedFooter}\n`)

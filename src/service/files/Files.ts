@@ -20,7 +20,7 @@ export interface Files {
   pick: (mimeTypes: string[]) => Promise<PickedFile | null>
   readText: (file: PickedFile) => Promise<string>
   /** Opens the system's share sheet. */
-  progress: (file: OutgoingFile) => Promise<void>
+  share: (file: OutgoingFile) => Promise<void>
   /** Deletes the cached files that `pick` and `share` create. */
   clearCache: () => Promise<void>
 }

@@ -12,7 +12,7 @@ export const phoneFiles: Files = {
   readText: ({uri}) => new File(uri).text(),
 
   // The file stays in the cache, since the receiving app may read it after the sheet has closed.
-  progress: async ({name, mimeType, write}) => {
+  share: async ({name, mimeType, write}) => {
     const file = new File(Paths.cache, EXPORT_DIRECTORY, name)
 
     file.create({intermediates: true, overwrite: true})

@@ -11,9 +11,9 @@ import {useServices} from '@store/AppContext'
 
 export const ShareButton = ({night}: {night: NightWithPulse}): ReactElement => {
   const {files} = useServices()
-  const [isSharing, progress] = useBusy(() =>
+  const [isSharing, share] = useBusy(() =>
     shareNight(files, night).catch(() => presentToast('error', DATA_TEXT.exportFailed))
   )
 
-  return <IconButton icon="share-outline" label={DETAIL_TEXT.share} isDisabled={isSharing} onPress={progress} />
+  return <IconButton icon="share-outline" label={DETAIL_TEXT.share} isDisabled={isSharing} onPress={share} />
 }
