@@ -32,12 +32,13 @@ export class TestDevice {
   stores
   overrides
 
-  /** `services` replaces individual services. `databaseFile` and `keyValues` are the storage at first launch. */
-  static async launch({now = BEDTIME, settings, simulation, services, databaseFile, keyValues = {}}: any = {}) {
+  /** `services` replaces individual services. `databaseDump` and `keyValues` are the storage at first launch. */
+  static async launch({now = BEDTIME, settings, simulation, services, databaseDump = '', keyValues = {}}: any = {}) {
     const device = new TestDevice()
 
     device.clock = createVirtualClock(new Date(now).getTime(), 'Europe/Berlin')
-    device.connection = await openMemoryConnection(databaseFile)
+    device.connection = await openMemoryConnection()
+    await device.connection.execAsync(databaseDump)
     device.keyValues = new Map(Object.entries(keyValues))
     device.overrides = services
     device.simulation.setState({...simulation})

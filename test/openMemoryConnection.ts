@@ -1,9 +1,9 @@
 import initSqlJs from 'sql.js'
 
-/** An in-memory SQLite database with the part of expo-sqlite's API that the app uses. `bytes` is a database file. */
-export const openMemoryConnection = async (bytes?: Uint8Array) => {
+/** An in-memory SQLite database with the part of expo-sqlite's API that the app uses. */
+export const openMemoryConnection = async () => {
   const {Database} = await initSqlJs()
-  const database = new Database(bytes)
+  const database = new Database()
 
   return {
     execAsync: async statements => {

@@ -58,7 +58,7 @@ export const mergeHistory = async (
   const undeleteRecord = (record: HistoryRecord): HistoryRecord[] => {
     const version = existingByKey.get(getRecordKey(record))
 
-    if (isDeletion(record)) return []
+    if (isDeletion(record)) return version ? [] : [record]
     if (!version || !isDeletion(version)) return [record]
 
     return [{...record, updatedAt: getNextUpdatedAt(version.updatedAt, Date.parse(record.updatedAt))}]

@@ -43,6 +43,19 @@ test('recovers a deleted night', async () => {
   expect(await device.readNights()).toContainEqual({...night, updatedAt: expect.any(String)})
 })
 
+test('a deletion marker in the file deletes no local night', async () => {
+  const textWithNight = await exportSnapshot()
+
+  await device.getActions('history').removeRecord('night', (await device.readNights())[0].id)
+
+  const textWithMarker = await exportSnapshot()
+
+  await deleteAllData(device, false)
+  await restoreText(textWithNight)
+  await restoreText(textWithMarker)
+  expect(await device.readNights()).toHaveLength(3)
+})
+
 test('keeps a newer local edit', async () => {
   const text = await exportSnapshot()
   const [{id}] = await device.readNights()
