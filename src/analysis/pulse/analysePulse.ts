@@ -3,57 +3,57 @@ import {pairs, sum} from 'd3-array'
 import {SECOND_MS} from '@constants/time'
 import type {FrameSample} from '@data/models/Pulse'
 
-import {analyseTrace} from './analyseTrace'
+import {analyseChannel} from './analyseChannel'
+import {computeRelativeAmplitude} from './computeRelativeAmplitude'
+import {hasFinger} from './hasFinger'
 import type {PulseResult} from './PulseResult'
-import {showsFinger} from './showsFinger'
-import {swingsWidely} from './swingsWidely'
-import {traceChannel} from './traceChannel'
+import {resampleChannel} from './resampleChannel'
 
 export type {PulseRejection, PulseResult} from './PulseResult'
 
-const MIN_FINGER_SHARE = 0.8
-const MIN_FILMED_MS = 10 * SECOND_MS
-const MIN_FILMED_SHARE = 0.5
-// Half a beat at the fastest rate. Frames further apart could make a fast pulse look slow.
+const MIN_FINGER_FRAME_RATIO = 0.8
+const MIN_SAMPLED_MS = 10 * SECOND_MS
+const MIN_SAMPLED_RATIO = 0.5
+// The Nyquist interval for 200 bpm. A longer frame gap can alias a fast pulse to a slow one.
 const MAX_FRAME_GAP_MS = 150
-const MAX_DISAGREEMENT_BPM = 5
+const MAX_CHANNEL_DIFFERENCE_BPM = 5
 
-const dropOutOfOrder = (frames: FrameSample[]): FrameSample[] => {
-  const kept: FrameSample[] = []
+const dropOutOfOrderFrames = (frames: FrameSample[]): FrameSample[] => {
+  const orderedFrames: FrameSample[] = []
 
   for (const frame of frames) {
-    if (frame.timeMs > (kept[kept.length - 1]?.timeMs ?? -Infinity)) kept.push(frame)
+    if (frame.timeMs > (orderedFrames[orderedFrames.length - 1]?.timeMs ?? -Infinity)) orderedFrames.push(frame)
   }
 
-  return kept
+  return orderedFrames
 }
 
 const hasEnoughFrames = (frames: FrameSample[]): boolean => {
-  const gapsMs = pairs(frames, (before, after) => after.timeMs - before.timeMs)
-  const filmedMs = sum(gapsMs.filter(gapMs => gapMs <= MAX_FRAME_GAP_MS))
+  const gapsMs = pairs(frames, (previous, next) => next.timeMs - previous.timeMs)
+  const sampledMs = sum(gapsMs.filter(gapMs => gapMs <= MAX_FRAME_GAP_MS))
 
-  return filmedMs >= Math.max(MIN_FILMED_MS, MIN_FILMED_SHARE * sum(gapsMs))
+  return sampledMs >= Math.max(MIN_SAMPLED_MS, MIN_SAMPLED_RATIO * sum(gapsMs))
 }
 
-/** Red decides. Green stands in when red shows too little, but cannot settle a doubt between two rates. */
-const reconcile = (red: PulseResult, green: PulseResult): PulseResult => {
+/** `red` takes precedence. `green` is the fallback for every rejection of `red` except `ambiguous`. */
+const mergeResults = (red: PulseResult, green: PulseResult): PulseResult => {
   if (green.bpm === null || red.reason === 'ambiguous') return red
   if (red.bpm === null) return green
 
-  return Math.abs(red.bpm - green.bpm) <= MAX_DISAGREEMENT_BPM ? red : {bpm: null, reason: 'ambiguous'}
+  return Math.abs(red.bpm - green.bpm) <= MAX_CHANNEL_DIFFERENCE_BPM ? red : {bpm: null, reason: 'ambiguous'}
 }
 
-/** The pulse rate in a clip of a fingertip on the lens, or the reason why there is none to trust. */
+/** Returns the pulse rate in `frames`, or the reason for rejecting them. */
 export const analysePulse = (frames: FrameSample[], options: {skipFingerCheck?: boolean} = {}): PulseResult => {
-  const covered = options.skipFingerCheck ? frames : frames.filter(showsFinger)
-  const usable = dropOutOfOrder(covered)
+  const fingerFrames = options.skipFingerCheck ? frames : frames.filter(hasFinger)
+  const validFrames = dropOutOfOrderFrames(fingerFrames)
 
-  if (covered.length < MIN_FINGER_SHARE * frames.length) return {bpm: null, reason: 'noFinger'}
-  if (!hasEnoughFrames(usable)) return {bpm: null, reason: 'tooFewFrames'}
+  if (fingerFrames.length < MIN_FINGER_FRAME_RATIO * frames.length) return {bpm: null, reason: 'noFinger'}
+  if (!hasEnoughFrames(validFrames)) return {bpm: null, reason: 'tooFewFrames'}
 
-  const red = traceChannel(usable, 'red')
-  const green = traceChannel(usable, 'green')
-  const hasWideSwing = swingsWidely(red.values)
+  const red = resampleChannel(validFrames, 'red')
+  const green = resampleChannel(validFrames, 'green')
+  const relativeAmplitude = computeRelativeAmplitude(red.values)
 
-  return reconcile(analyseTrace(red, green, hasWideSwing), analyseTrace(green, red, hasWideSwing))
+  return mergeResults(analyseChannel(red, green, relativeAmplitude), analyseChannel(green, red, relativeAmplitude))
 }

@@ -5,7 +5,7 @@ interface FrameLayout {
   order: 'bgra' | 'rgba'
 }
 
-/** The mean colour of a frame, from an even grid of at most 64 by 64 pixels. Runs on the camera's thread. */
+/** Returns the mean colour of a uniform grid of at most 64 × 64 of `pixels`. Runs on the camera thread. */
 export const averageFrame = (pixels: Uint8Array, layout: FrameLayout): {red: number; green: number; blue: number} => {
   'worklet'
 
@@ -21,20 +21,20 @@ export const averageFrame = (pixels: Uint8Array, layout: FrameLayout): {red: num
   let red = 0
   let green = 0
   let blue = 0
-  let count = 0
+  let pixelCount = 0
 
   for (let row = 0; row < height; row += rowStep) {
     const rowEnd = row * bytesPerRow + width * BYTES_PER_PIXEL
 
-    for (let at = row * bytesPerRow; at < rowEnd; at += byteStep) {
-      red += pixels[at + redOffset]
-      green += pixels[at + 1]
-      blue += pixels[at + blueOffset]
-      count++
+    for (let index = row * bytesPerRow; index < rowEnd; index += byteStep) {
+      red += pixels[index + redOffset]
+      green += pixels[index + 1]
+      blue += pixels[index + blueOffset]
+      pixelCount++
     }
   }
 
-  const divisor = Math.max(1, count)
+  const divisor = Math.max(1, pixelCount)
 
   return {red: red / divisor, green: green / divisor, blue: blue / divisor}
 }

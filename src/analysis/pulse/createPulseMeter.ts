@@ -2,94 +2,99 @@ import {SECOND_MS} from '@constants/time'
 import type {FrameSample} from '@data/models/Pulse'
 
 import {analysePulse, type PulseResult} from './analysePulse'
-import {createLiveWave} from './createLiveWave'
-import {createTouchAdvice, type TouchAdvice} from './createTouchAdvice'
-import {showsFinger} from './showsFinger'
+import {type ContactGuidance, createGuidanceSelector} from './createGuidanceSelector'
+import {createWaveformFilter} from './createWaveformFilter'
+import {hasFinger} from './hasFinger'
 
 export const PULSE_CHECK_MS = 20 * SECOND_MS
 
 export interface PulseProgress {
   phase: 'waiting' | 'settling' | 'measuring' | 'done'
-  guidance: 'coverLens' | TouchAdvice
-  /** True from the moment a running count is abandoned. */
+  guidance: 'coverLens' | ContactGuidance
+  /** True once a measurement in progress has been aborted. */
   hasRestarted: boolean
   elapsedMs: number
-  /** The live waveform, -1 to 1, with beats pointing up. */
+  /** The live waveform, -1 to 1, positive during a beat. */
   wave: number
   result: PulseResult | null
 }
 
-export interface PulseMeter {
+interface PulseMeter {
   add: (frame: FrameSample) => PulseProgress
 }
 
-type TouchProgress = Omit<PulseProgress, 'hasRestarted'>
-type Touch = (frame: FrameSample) => TouchProgress
+type AttemptProgress = Omit<PulseProgress, 'hasRestarted'>
 
-// The camera's exposure needs a moment to follow the finger.
+interface Attempt {
+  addFrame: (frame: FrameSample) => AttemptProgress
+}
+
+// Time for auto-exposure to converge after the finger covers the lens.
 const SETTLE_MS = 1.5 * SECOND_MS
-// A finger has come or gone only after this long, so that an odd frame changes nothing.
-const CONFIRM_MS = 250
+// Debounces finger detection, so that an outlier frame does not change the phase.
+const DEBOUNCE_MS = 250
 
-const WAITING: TouchProgress = {phase: 'waiting', guidance: 'coverLens', elapsedMs: 0, wave: 0, result: null}
+const WAITING_PROGRESS: AttemptProgress = {phase: 'waiting', guidance: 'coverLens', elapsedMs: 0, wave: 0, result: null}
 
-/** One unbroken stay of a finger on the lens. */
-const startTouch = (first: FrameSample): Touch => {
-  const follow = createLiveWave(first)
-  const advise = createTouchAdvice(first.timeMs)
-  const measured: FrameSample[] = []
+/** Starts a measurement that lasts for one continuous finger contact. */
+const startAttempt = (firstFrame: FrameSample): Attempt => {
+  const filterFrame = createWaveformFilter(firstFrame)
+  const selectGuidance = createGuidanceSelector(firstFrame.timeMs)
+  const measuredFrames: FrameSample[] = []
 
-  return (frame: FrameSample): TouchProgress => {
-    const signal = follow(frame)
-    const {wave} = signal
-    const guidance = advise(signal, frame.timeMs)
-    const touchedMs = frame.timeMs - first.timeMs
+  const addFrame = (frame: FrameSample): AttemptProgress => {
+    const sample = filterFrame(frame)
+    const {wave} = sample
+    const guidance = selectGuidance(sample, frame.timeMs)
+    const contactMs = frame.timeMs - firstFrame.timeMs
 
-    if (touchedMs < CONFIRM_MS) return WAITING
-    if (touchedMs < SETTLE_MS) return {phase: 'settling', guidance, elapsedMs: 0, wave, result: null}
+    if (contactMs < DEBOUNCE_MS) return WAITING_PROGRESS
+    if (contactMs < SETTLE_MS) return {phase: 'settling', guidance, elapsedMs: 0, wave, result: null}
 
-    measured.push(frame)
+    measuredFrames.push(frame)
 
-    const elapsedMs = frame.timeMs - measured[0].timeMs
+    const elapsedMs = frame.timeMs - measuredFrames[0].timeMs
 
     return elapsedMs < PULSE_CHECK_MS
       ? {phase: 'measuring', guidance, elapsedMs, wave, result: null}
-      : {phase: 'done', guidance, elapsedMs: PULSE_CHECK_MS, wave, result: analysePulse(measured)}
+      : {phase: 'done', guidance, elapsedMs: PULSE_CHECK_MS, wave, result: analysePulse(measuredFrames)}
   }
+
+  return {addFrame}
 }
 
-/** Runs one pulse check on the frames' own clock. Once done, it keeps giving the same result. */
+/** Runs one pulse check, timed by `frame.timeMs`. In phase `done`, `add` ignores frames and repeats the result. */
 export const createPulseMeter = (): PulseMeter => {
-  let progress: PulseProgress = {...WAITING, hasRestarted: false}
-  let touch: Touch | null = null
-  let uncoveredAtMs: number | null = null
-  let latestMs = -Infinity
+  let progress: PulseProgress = {...WAITING_PROGRESS, hasRestarted: false}
+  let attempt: Attempt | null = null
+  let contactLostAtMs: number | null = null
+  let previousTimeMs = -Infinity
 
-  const restart = (): void => {
-    touch = null
-    progress = {...WAITING, hasRestarted: progress.hasRestarted || progress.phase === 'measuring'}
+  const abortAttempt = (): void => {
+    attempt = null
+    progress = {...WAITING_PROGRESS, hasRestarted: progress.hasRestarted || progress.phase === 'measuring'}
   }
 
-  const add = (frame: FrameSample): PulseProgress => {
+  const addFrame = (frame: FrameSample): PulseProgress => {
     if (progress.phase === 'done') return progress
 
-    // A camera that starts again may start its clock again.
-    if (frame.timeMs < latestMs) restart()
+    // A camera restart may reset the timestamps.
+    if (frame.timeMs < previousTimeMs) abortAttempt()
 
-    latestMs = frame.timeMs
+    previousTimeMs = frame.timeMs
 
-    if (showsFinger(frame)) {
-      uncoveredAtMs = null
-      touch ??= startTouch(frame)
-      progress = {...touch(frame), hasRestarted: progress.hasRestarted}
+    if (hasFinger(frame)) {
+      contactLostAtMs = null
+      attempt ??= startAttempt(frame)
+      progress = {...attempt.addFrame(frame), hasRestarted: progress.hasRestarted}
     } else {
-      uncoveredAtMs ??= frame.timeMs
+      contactLostAtMs ??= frame.timeMs
 
-      if (frame.timeMs - uncoveredAtMs >= CONFIRM_MS) restart()
+      if (frame.timeMs - contactLostAtMs >= DEBOUNCE_MS) abortAttempt()
     }
 
     return progress
   }
 
-  return {add}
+  return {add: addFrame}
 }

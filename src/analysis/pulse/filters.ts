@@ -1,23 +1,23 @@
-import {BAND_HIGH_HZ, BAND_LOW_HZ, SAMPLE_HZ} from './pulseBand'
+import {BAND_HIGH_HZ, BAND_LOW_HZ, SAMPLE_RATE_HZ} from './pulseBand'
 import {createBiquad} from '../signal/createBiquad'
 
 type Filter = (input: number) => number
 
-const NOTCH_WIDTH_HZ = 0.3
+const NOTCH_BANDWIDTH_HZ = 0.3
 
-export const createBandPass = (): Filter => {
-  const highPass = createBiquad('highpass', BAND_LOW_HZ, SAMPLE_HZ)
-  const lowPass = createBiquad('lowpass', BAND_HIGH_HZ, SAMPLE_HZ)
+export const createBandPassFilter = (): Filter => {
+  const applyHighPass = createBiquad('highpass', BAND_LOW_HZ, SAMPLE_RATE_HZ)
+  const applyLowPass = createBiquad('lowpass', BAND_HIGH_HZ, SAMPLE_RATE_HZ)
 
-  return input => lowPass(highPass(input))
+  return input => applyLowPass(applyHighPass(input))
 }
 
-export const createNotch = (frequencyHz: number): Filter => {
-  const tone = createBiquad('bandpass', frequencyHz, SAMPLE_HZ, frequencyHz / NOTCH_WIDTH_HZ)
+export const createNotchFilter = (frequencyHz: number): Filter => {
+  const applyBandPass = createBiquad('bandpass', frequencyHz, SAMPLE_RATE_HZ, frequencyHz / NOTCH_BANDWIDTH_HZ)
 
-  return input => input - tone(input)
+  return input => input - applyBandPass(input)
 }
 
-/** Filters forward and back, so that no beat moves in time. */
-export const filterBothWays = (values: number[], createFilter: () => Filter): number[] =>
+/** Filters `values` forward and backward, which cancels the phase shift. */
+export const applyZeroPhaseFilter = (values: number[], createFilter: () => Filter): number[] =>
   values.map(createFilter()).reverse().map(createFilter()).reverse()

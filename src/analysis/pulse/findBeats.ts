@@ -1,47 +1,52 @@
 import {max, median, range, sort} from 'd3-array'
 
+import {computeCorrelation} from './computeCorrelation'
 import {findPeaks, type Peak} from './findPeaks'
-import {similarity} from './similarity'
 
 export interface Beat extends Peak {
-  /** How much it resembles the median beat, -1 to 1. */
-  likeness: number
-  /** The height of the tallest peak that was passed over between this beat and the next. */
-  humpHeight: number
+  /** The correlation with the median beat, -1 to 1. */
+  templateCorrelation: number
+  /** The height of the highest suppressed peak between this beat and the next, or 0. */
+  secondaryHeight: number
 }
 
-const MIN_SPACING_PERIODS = 0.55
+const MIN_DISTANCE_PERIODS = 0.55
 
-const valueAt = (wave: number[], at: number): number => {
-  const before = wave[Math.floor(at)] ?? 0
-  const after = wave[Math.ceil(at)] ?? 0
+const interpolateSample = (signal: number[], position: number): number => {
+  const previous = signal[Math.floor(position)] ?? 0
+  const next = signal[Math.ceil(position)] ?? 0
 
-  return before + (at - Math.floor(at)) * (after - before)
+  return previous + (position - Math.floor(position)) * (next - previous)
 }
 
-const keepTallest = (peaks: Peak[], spacing: number): Peak[] => {
-  const kept: Peak[] = []
+const suppressNonMaxima = (peaks: Peak[], minDistance: number): Peak[] => {
+  const maxima: Peak[] = []
 
   for (const peak of sort(peaks, ({height}) => -height)) {
-    if (kept.every(({at}) => Math.abs(at - peak.at) >= spacing)) kept.push(peak)
+    if (maxima.every(({position}) => Math.abs(position - peak.position) >= minDistance)) maxima.push(peak)
   }
 
-  return sort(kept, ({at}) => at)
+  return sort(maxima, ({position}) => position)
 }
 
-/** The tallest peak of each period, so that the second hump of a beat is not counted. */
-export const findBeats = (wave: number[], period: number): Beat[] => {
-  const peaks = findPeaks(wave)
-  const tallest = keepTallest(peaks, MIN_SPACING_PERIODS * period)
+/** Returns the highest peak of each `period` (in samples), so that a dicrotic wave is not counted as a beat. */
+export const findBeats = (signal: number[], period: number): Beat[] => {
+  const peaks = findPeaks(signal)
+  const mainPeaks = suppressNonMaxima(peaks, MIN_DISTANCE_PERIODS * period)
 
-  const reach = Math.round(period / 2)
-  const offsets = range(-reach, reach + 1)
-  const shapes = tallest.map(({at}) => offsets.map(offset => valueAt(wave, at + offset)))
-  const medianShape = offsets.map((_, at) => median(shapes, shape => shape[at]) ?? 0)
+  const radius = Math.round(period / 2)
+  const offsets = range(-radius, radius + 1)
+  const segments = mainPeaks.map(({position}) => offsets.map(offset => interpolateSample(signal, position + offset)))
+  const template = offsets.map((_, index) => median(segments, segment => segment[index]) ?? 0)
 
-  return tallest.map((peak, index) => {
-    const humps = peaks.filter(({at}) => at > peak.at && at < (tallest[index + 1]?.at ?? Infinity))
+  return mainPeaks.map((peak, index) => {
+    const nextPosition = mainPeaks[index + 1]?.position ?? Infinity
+    const secondaryPeaks = peaks.filter(({position}) => position > peak.position && position < nextPosition)
 
-    return {...peak, likeness: similarity(shapes[index], medianShape), humpHeight: max(humps, hump => hump.height) ?? 0}
+    return {
+      ...peak,
+      templateCorrelation: computeCorrelation(segments[index], template),
+      secondaryHeight: max(secondaryPeaks, ({height}) => height) ?? 0
+    }
   })
 }

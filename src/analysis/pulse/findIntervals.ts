@@ -2,32 +2,35 @@ import {median, pairs, sum} from 'd3-array'
 
 import type {Beat} from './findBeats'
 
-interface Intervals {
-  /** The samples from each well-shaped beat to a well-shaped neighbour. */
-  lengths: number[]
-  /** Their share of the time in which the camera could have seen a beat. */
-  cleanShare: number
+interface BeatIntervals {
+  /** The valid inter-beat intervals, in samples. */
+  intervals: number[]
+  /** Their total, relative to the total of all intervals without a stall. */
+  validRatio: number
 }
 
-const MIN_LIKENESS = 0.75
-const MAX_GAP_INTERVALS = 0.5
-const MISSED_BEAT_INTERVALS = 1.7
+const MIN_TEMPLATE_CORRELATION = 0.75
+// Multiples of the median interval.
+const MAX_FRAME_GAP_FACTOR = 0.5
+const MISSED_BEAT_FACTOR = 1.7
 
-const lengthOf = ([from, to]: [Beat, Beat]): number => to.at - from.at
+const getInterval = ([start, end]: [Beat, Beat]): number => end.position - start.position
 
-/** The intervals worth timing. One that spans a stall or a missed beat says nothing about the rate. */
-export const findIntervals = (beats: Beat[], frameGaps: number[]): Intervals => {
-  const neighbours = pairs(beats)
-  const typical = median(neighbours, lengthOf) ?? 0
+/** Returns the intervals between `beats`, except those with a stall, a missed beat or a distorted beat. */
+export const findIntervals = (beats: Beat[], frameGaps: number[]): BeatIntervals => {
+  const beatPairs = pairs(beats)
+  const medianInterval = median(beatPairs, getInterval) ?? 0
 
-  const seen = neighbours.filter(([from, to]) =>
-    frameGaps.slice(Math.floor(from.at), Math.ceil(to.at) + 1).every(gap => gap <= MAX_GAP_INTERVALS * typical)
+  const sampledPairs = beatPairs.filter(([start, end]) =>
+    frameGaps
+      .slice(Math.floor(start.position), Math.ceil(end.position) + 1)
+      .every(gap => gap <= MAX_FRAME_GAP_FACTOR * medianInterval)
   )
 
-  const lengths = seen
-    .filter(pair => pair.every(beat => beat.likeness >= MIN_LIKENESS))
-    .map(lengthOf)
-    .filter(length => length < MISSED_BEAT_INTERVALS * typical)
+  const intervals = sampledPairs
+    .filter(pair => pair.every(beat => beat.templateCorrelation >= MIN_TEMPLATE_CORRELATION))
+    .map(getInterval)
+    .filter(interval => interval < MISSED_BEAT_FACTOR * medianInterval)
 
-  return {lengths, cleanShare: sum(lengths) / sum(seen, lengthOf) || 0}
+  return {intervals, validRatio: sum(intervals) / sum(sampledPairs, getInterval) || 0}
 }

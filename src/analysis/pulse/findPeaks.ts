@@ -1,18 +1,18 @@
 import {range} from 'd3-array'
 
 export interface Peak {
-  /** The position in samples, with a fraction. */
-  at: number
+  /** A fractional sample index. */
+  position: number
   height: number
 }
 
-/** Local maxima above zero, each placed between samples by the parabola through its neighbours. */
+/** Returns the positive local maxima of `values`, refined by parabolic interpolation. */
 export const findPeaks = (values: number[]): Peak[] =>
   range(1, values.length - 1)
-    .filter(at => values[at] > 0 && values[at] > values[at - 1] && values[at] >= values[at + 1])
-    .map(at => {
-      const tilt = (values[at + 1] - values[at - 1]) / 2
-      const offset = tilt / (2 * values[at] - values[at - 1] - values[at + 1])
+    .filter(index => values[index] > 0 && values[index] > values[index - 1] && values[index] >= values[index + 1])
+    .map(index => {
+      const slope = (values[index + 1] - values[index - 1]) / 2
+      const offset = slope / (2 * values[index] - values[index - 1] - values[index + 1])
 
-      return {at: at + offset, height: values[at] + (tilt * offset) / 2}
+      return {position: index + offset, height: values[index] + (slope * offset) / 2}
     })

@@ -25,7 +25,7 @@ describe('from 35 to 200 bpm', () => {
   test.each([
     ['a pulse', {}],
     ['a sine', {shape: 'sine'}],
-    ['a strong second hump', {faults: ['secondHump']}],
+    ['a strong second hump', {faults: ['strongDicroticWave']}],
     ['15 fps', {fps: 15}],
     ['24 fps', {fps: 24}],
     ['30% dropped frames', {faults: ['droppedFrames']}],
