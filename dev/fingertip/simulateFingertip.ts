@@ -1,5 +1,5 @@
 import {range, sum} from 'd3-array'
-import {randomLcg, randomNormal, randomUniform} from 'd3-random'
+import {randomLcg, randomNormal} from 'd3-random'
 
 import {SECOND_MS} from '@constants/time'
 import type {FrameSample} from '@data/models/Pulse'
@@ -26,7 +26,7 @@ export const FINGERTIP_FAULTS = [
 
 export type FingertipFault = (typeof FINGERTIP_FAULTS)[number]
 
-interface FingertipOptions {
+export interface FingertipOptions {
   bpm: number
   seed: number
   durationMs: number
@@ -69,6 +69,7 @@ export const simulateFingertip = (options: FingertipOptions): FrameSample[] => {
     hasStrongDicroticWave: hasFault('strongDicroticWave'),
     isIrregular: hasFault('irregular')
   }
+
   const getBloodVolume = shape === 'sine' ? createSine(bpm / 60, 0.5) : createPulseSignal(pulseOptions, random)
   const hasPulse = !hasFault('flat') && !hasFault('noise') && !hasFault('pressedHard')
   const pulseAmplitude = hasPulse ? sampleUniform(0.006, 0.02) : 0

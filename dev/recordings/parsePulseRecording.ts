@@ -2,7 +2,7 @@ import type {FrameSample} from '@data/models/Pulse'
 
 import {parseTable, type TableRow} from './parseTable'
 
-const MAX_CHANNEL = 255
+const MAX_CHANNEL_VALUE = 255
 
 const readNumber = (row: TableRow, column: string): number => {
   const value = row.number(column)
@@ -15,14 +15,14 @@ const readNumber = (row: TableRow, column: string): number => {
 const readChannel = (row: TableRow, column: string): number => {
   const value = readNumber(row, column)
 
-  if (value < 0 || value > MAX_CHANNEL) {
-    throw new Error(`Line ${row.line}: ${column} is ${value}, but a channel runs from 0 to ${MAX_CHANNEL}`)
+  if (value < 0 || value > MAX_CHANNEL_VALUE) {
+    throw new Error(`Line ${row.line}: ${column} is ${value}, but must be in the range 0 to ${MAX_CHANNEL_VALUE}`)
   }
 
   return value
 }
 
-/** Reads a `t_ms,r,g,b` table with one row per frame, in the order they were filmed. */
+/** Parses a `t_ms,r,g,b` table with one row per frame, sorted by `t_ms`. */
 export const parsePulseRecording = (text: string): FrameSample[] => {
   const rows = parseTable(text, ['t_ms', 'r', 'g', 'b'])
 
@@ -33,11 +33,19 @@ export const parsePulseRecording = (text: string): FrameSample[] => {
     blue: readChannel(row, 'b')
   }))
 
-  const backwards = rows.find((_, at) => at > 0 && frames[at].timeMs < frames[at - 1].timeMs)
+  if (frames.length === 0) throw new Error('The table has no data rows')
 
-  if (frames.length === 0) throw new Error('There are no frames under the header')
-  if (backwards)
-    throw new Error(`Line ${backwards.line}: t_ms is "${backwards.text('t_ms')}", which is earlier than the row before`)
+  const unsortedIndex = frames.findIndex((frame, index) => index > 0 && frame.timeMs < frames[index - 1].timeMs)
+
+  if (unsortedIndex >= 0) {
+    const row = rows[unsortedIndex]
+    const previousRow = rows[unsortedIndex - 1]
+
+    throw new Error(
+      `Line ${row.line}: t_ms decreases from "${previousRow.text('t_ms')}" to "${row.text('t_ms')}". ` +
+        'Sort the rows by t_ms and remove any thousands separators'
+    )
+  }
 
   return frames
 }

@@ -11,7 +11,7 @@ export const replayPulses = (args: string[]): void => {
     allowPositionals: true
   })
 
-  if (files.length === 0) throw new Error('Name at least one t_ms,r,g,b file')
+  if (files.length === 0) throw new Error('Expected at least one file with the columns t_ms,r,g,b')
 
   printLinePerFile(files, file => analysePulseFile(file, values['skip-finger-check']))
 }

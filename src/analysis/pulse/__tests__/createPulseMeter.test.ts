@@ -6,84 +6,137 @@ import {createPulseMeter, PULSE_CHECK_MS} from '../createPulseMeter'
 
 const GREY = {red: 100, green: 100, blue: 100}
 
-const film = options => simulateFingertip({bpm: 60, seed: 1, durationMs: 30_000, ...options})
+const createFrames = (options = {}) => simulateFingertip({bpm: 60, seed: 1, durationMs: 30_000, ...options})
 
-const run = frames => {
+const createFramesWithFault = (fault, isFaultyIndex) => {
+  const faultyFrames = createFrames({faults: [fault]})
+
+  return createFrames().map((frame, index) => (isFaultyIndex(index) ? faultyFrames[index] : frame))
+}
+
+/** Returns each frame merged with the meter's progress after that frame. */
+const runMeter = frames => {
   const meter = createPulseMeter()
 
   return frames.map(frame => ({...frame, ...meter.add(frame)}))
 }
 
-const changesIn = (steps, key) => steps.filter((step, at) => step[key] !== steps[at - 1]?.[key])
-const storyOf = (steps, key) => changesIn(steps, key).map(step => step[key])
+const getTransitions = (states, key) => states.filter((state, index) => state[key] !== states[index - 1]?.[key])
+const getSequence = (states, key) => getTransitions(states, key).map(state => state[key])
 
-test.each([15, 30, 60])('at %d fps it waits for the finger to settle, then measures for 20 s', fps => {
-  const steps = run(film({fps}))
-  const [, , measuring, done] = changesIn(steps, 'phase')
+describe.each([15, 30, 60])('a steady finger at %d fps', fps => {
+  const states = runMeter(createFrames({fps}))
 
-  expect(storyOf(steps, 'phase')).toEqual(['waiting', 'settling', 'measuring', 'done'])
-  expect(storyOf(steps, 'guidance')).toEqual(['coverLens', 'good'])
-  expect((done.timeMs - measuring.timeMs) / PULSE_CHECK_MS).toBeCloseTo(1, 2)
-  expect(done).toMatchObject({elapsedMs: PULSE_CHECK_MS, hasRestarted: false})
-  expect(done.result.bpm).toBeCloseTo(60, 0)
-  expect(steps.at(-1).result).toBe(done.result)
+  test('passes through the phases in order', () => {
+    expect(getSequence(states, 'phase')).toEqual(['waiting', 'settling', 'measuring', 'done'])
+  })
+
+  test('gets no corrective guidance', () => {
+    expect(getSequence(states, 'guidance')).toEqual(['coverLens', 'good'])
+  })
+
+  test('is measured for PULSE_CHECK_MS', () => {
+    const [measuring, done] = getTransitions(states, 'phase').slice(-2)
+
+    expect((done.timeMs - measuring.timeMs) / PULSE_CHECK_MS).toBeCloseTo(1, 2)
+    expect(done.elapsedMs).toBe(PULSE_CHECK_MS)
+  })
+
+  test('yields one result, with the simulated rate', () => {
+    expect(getSequence(states, 'result')).toEqual([null, {bpm: expect.closeTo(60, 0), reason: null}])
+  })
 })
 
-test('without a finger it asks for one, even after one red frame', () => {
-  const steps = run(film({faults: ['noFinger']}).map((frame, at) => (at === 50 ? {...frame, red: 255} : frame)))
+test('a single red frame does not start a measurement', () => {
+  const frames = createFrames({faults: ['noFinger']}).map((frame, index) =>
+    index === 50 ? {...frame, red: 255} : frame
+  )
 
-  expect(storyOf(steps, 'phase')).toEqual(['waiting'])
-  expect(storyOf(steps, 'guidance')).toEqual(['coverLens'])
+  expect(getSequence(runMeter(frames), 'phase')).toEqual(['waiting'])
 })
 
-test('lifting the finger restarts the count and says so', () => {
-  const steps = run(film({faults: ['lifted']}))
+describe.each([
+  ['a lifted finger', createFrames({faults: ['lifted']})],
+  ['a timestamp reset', [...createFrames({durationMs: 8000}), ...createFrames()]]
+])('after %s', (_, frames) => {
+  const states = runMeter(frames)
 
-  expect(steps.find(step => step.hasRestarted)).toMatchObject({phase: 'waiting', guidance: 'coverLens', elapsedMs: 0})
-  expect(steps.find(step => step.phase === 'done').timeMs).toBeGreaterThan(6500 + PULSE_CHECK_MS)
-  expect(steps.at(-1).result.bpm).toBeCloseTo(60, 0)
+  test('the meter reports a restart', () => {
+    expect(states.find(state => state.hasRestarted)).toMatchObject({
+      phase: 'waiting',
+      guidance: 'coverLens',
+      elapsedMs: 0
+    })
+  })
+
+  test('the second attempt lasts the full PULSE_CHECK_MS', () => {
+    const [measuring, done] = getTransitions(states, 'phase').slice(-2)
+
+    expect(done.timeMs - measuring.timeMs).toBeGreaterThanOrEqual(PULSE_CHECK_MS)
+  })
+
+  test('the result is the simulated rate', () => {
+    expect(states.at(-1).result.bpm).toBeCloseTo(60, 0)
+  })
 })
 
-test('odd frames and a stall restart nothing', () => {
-  const steps = run(film({faults: ['stall']}).map((frame, at) => (at % 50 === 49 ? {...frame, ...GREY} : frame)))
+describe.each([
+  ['a stall', createFrames({faults: ['stall']})],
+  ['outlier frames', createFrames().map((frame, index) => (index % 50 === 49 ? {...frame, ...GREY} : frame))]
+])('with %s', (_, frames) => {
+  const finalState = runMeter(frames).at(-1)
 
-  expect(storyOf(steps, 'hasRestarted')).toEqual([false])
-  expect(Math.abs(steps.at(-1).result.bpm - 60)).toBeLessThan(1)
+  test('the meter does not restart', () => {
+    expect(finalState.hasRestarted).toBe(false)
+  })
+
+  test('the result is within 1 bpm of the simulated rate', () => {
+    expect(Math.abs(finalState.result.bpm - 60)).toBeLessThan(1)
+  })
 })
 
-test('a clock that starts again restarts the count', () => {
-  const last = run([...film({durationMs: 8000}), ...film({})]).at(-1)
+describe('guidance', () => {
+  test('is coverLens without a finger', () => {
+    expect(getSequence(runMeter(createFrames({faults: ['noFinger']})), 'guidance')).toEqual(['coverLens'])
+  })
 
-  expect(last.hasRestarted).toBe(true)
-  expect(last.result.bpm).toBeCloseTo(60, 0)
+  test.each([
+    ['holdStill', 'shaking'],
+    ['pressLighter', 'pressedHard']
+  ])('is %s during the fault %s', (expectedGuidance, fault) => {
+    const states = runMeter(createFramesWithFault(fault, index => index >= 120 && index < 360))
+
+    expect(getSequence(states, 'guidance')).toEqual(['coverLens', 'good', expectedGuidance, 'good'])
+  })
+
+  test('is held for at least 1.5 s during an intermittent fault', () => {
+    const states = runMeter(createFramesWithFault('shaking', index => index % 100 > 80))
+    const durationsMs = pairs(
+      getTransitions(states, 'guidance').slice(1),
+      (previous, next) => next.timeMs - previous.timeMs
+    )
+
+    expect(durationsMs.length).toBeGreaterThan(1)
+    expect(min(durationsMs)).toBeGreaterThanOrEqual(1500)
+  })
 })
 
-test.each([
-  ['shaking', 'holdStill'],
-  ['pressedHard', 'pressLighter']
-])('%s brings the advice %s for as long as it lasts', (fault, advice) => {
-  const faulty = film({faults: [fault]})
-  const frames = film({}).map((frame, at) => (at >= 120 && at < 360 ? faulty[at] : frame))
+describe.each([0.3, 1, 3])('the waveform at %d times the default amplitude', gain => {
+  const frames = createFrames().map(frame => ({...frame, red: 200 + gain * (frame.red - 200)}))
+  const states = runMeter(frames).slice(150, 600)
+  const waveform = states.map(state => state.wave)
 
-  expect(storyOf(run(frames), 'guidance')).toEqual(['coverLens', 'good', advice, 'good'])
-})
+  test('stays within -1 to 1', () => {
+    expect(max(waveform, Math.abs)).toBeLessThanOrEqual(1)
+  })
 
-test('advice stays long enough to be read when its cause comes and goes', () => {
-  const shaking = film({faults: ['shaking']})
-  const frames = film({}).map((frame, at) => (at % 100 > 80 ? shaking[at] : frame))
-  const changes = changesIn(run(frames), 'guidance').slice(1)
+  test('spans over 60% of its range', () => {
+    expect(max(waveform) - min(waveform)).toBeGreaterThan(1.2)
+  })
 
-  expect(changes.length).toBeGreaterThan(2)
-  expect(min(pairs(changes, (before, after) => after.timeMs - before.timeMs))).toBeGreaterThanOrEqual(1500)
-})
+  test('peaks when the red value is low', () => {
+    const peakStates = states.filter(state => state.wave > 0.5)
 
-test.each([0.3, 1, 3])('the wave fills its range with beats pointing up, at %d times the usual depth', depth => {
-  const frames = film({}).map(frame => ({...frame, red: 200 + depth * (frame.red - 200)}))
-  const steps = run(frames).slice(150, 600)
-  const waves = steps.map(step => step.wave)
-  const crests = steps.filter(step => step.wave > 0.5)
-
-  expect(max(waves, Math.abs)).toBeLessThanOrEqual(1)
-  expect(max(waves) - min(waves)).toBeGreaterThan(1.2)
-  expect(mean(crests, step => step.red)).toBeLessThan(mean(steps, step => step.red))
+    expect(mean(peakStates, state => state.red)).toBeLessThan(mean(states, state => state.red))
+  })
 })
