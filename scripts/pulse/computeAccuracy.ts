@@ -17,6 +17,7 @@ export const computeAccuracy = (measurements: Measurement[]): AccuracyRow => {
   const errors = measurements.flatMap(({referenceBpm, result: {bpm}}) =>
     bpm === null ? [] : Math.abs(bpm - referenceBpm)
   )
+
   const computePercentage = (count: number): number | null => roundValue((100 * count) / measurements.length, 1)
 
   return {

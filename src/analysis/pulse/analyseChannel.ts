@@ -3,6 +3,7 @@ import {clamp} from '@utility/clamp'
 
 import {estimateRhythm, type Rhythm} from './estimateRhythm'
 import {hasInterference} from './hasInterference'
+import {hasSubharmonic} from './hasSubharmonic'
 import {SINUSOIDAL_ABOVE_BPM} from './pulseBand'
 import type {PulseResult} from './PulseResult'
 import type {ChannelSignal} from './resampleChannel'
@@ -35,7 +36,9 @@ export const analyseChannel = (
   const bpm = clamp(rhythm.bpm, MIN_BPM, MAX_BPM)
   const isOutOfRange = Math.abs(bpm - rhythm.bpm) > RANGE_TOLERANCE_BPM
 
-  if (isOutOfRange || hasInterference(rhythm, channel, otherChannel)) return {bpm: null, reason: 'ambiguous'}
+  if (isOutOfRange || hasSubharmonic(rhythm, channel.values) || hasInterference(rhythm, channel, otherChannel)) {
+    return {bpm: null, reason: 'ambiguous'}
+  }
 
   return {bpm: Math.round(bpm * 10) / 10, reason: null}
 }

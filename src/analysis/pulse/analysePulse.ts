@@ -9,7 +9,7 @@ import {hasFinger} from './hasFinger'
 import type {PulseResult} from './PulseResult'
 import {resampleChannel} from './resampleChannel'
 
-export type {PulseRejection, PulseResult} from './PulseResult'
+export type {PulseResult} from './PulseResult'
 
 const MIN_FINGER_FRAME_RATIO = 0.8
 const MIN_SAMPLED_MS = 10 * SECOND_MS

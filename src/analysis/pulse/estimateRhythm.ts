@@ -9,6 +9,8 @@ import {selectBeats} from './selectBeats'
 
 export interface Rhythm {
   bpm: number
+  /** The fractional sample index of each beat's upstroke. */
+  beatPositions: number[]
   /** The median correlation of the beats with their template, at most 1. */
   templateCorrelation: number
   /** The autocorrelation at the estimated period, at most 1. */
@@ -68,5 +70,5 @@ export const estimateRhythm = (slopes: number[], frameGaps: number[]): Rhythm | 
   if (autocorrelation + templateCorrelation + validRatio < minQualityIndex) return 'weakSignal'
   if (autocorrelation - templateCorrelation > MAX_AUTOCORRELATION_EXCESS) return 'ambiguous'
 
-  return {bpm, templateCorrelation, autocorrelation, rmsSlope}
+  return {bpm, beatPositions: beats.map(beat => beat.position), templateCorrelation, autocorrelation, rmsSlope}
 }
