@@ -14,6 +14,10 @@ export default defineConfig({
   timeout: 180_000,
   expect: {timeout: 20_000},
   reporter: 'list',
+  projects: [
+    {name: 'browser', testMatch: '*.spec.ts'},
+    {name: 'bench', testMatch: '*.bench.ts', timeout: 900_000}
+  ],
   use: {
     baseURL: appUrl ?? `http://127.0.0.1:${PORT}`,
     launchOptions: getChromiumOptions(),
