@@ -28,6 +28,7 @@ import {Services} from './Services'
 /** Creates the native services. `Billing` and `MediaStore` are interfaces only, so the entry point supplies them. */
 export const createPhoneServices = (supplied: Pick<Services, 'billing' | 'mediaStore'>): Services => {
   const clock = createSystemClock()
+  const speaker = createSpeaker(clock.runOverdueTimers)
   const project = readFirebaseProject()
 
   return {
@@ -39,8 +40,8 @@ export const createPhoneServices = (supplied: Pick<Services, 'billing' | 'mediaS
     files: phoneFiles,
     permissions: phonePermissions,
     motion: accelerometer,
-    speaker: createSpeaker(clock.runOverdueTimers),
-    microphone: createPhoneMicrophone(),
+    speaker,
+    microphone: createPhoneMicrophone(speaker),
     mediaVolume: phoneMediaVolume,
     notifier: createPhoneNotifier(),
     display: createPhoneDisplay(),

@@ -4,17 +4,18 @@ import {AudioModule, AudioStream} from 'expo-audio'
 
 import {createQueue} from '@utility/createQueue'
 
-import {Microphone} from './Audio'
+import {Microphone, Speaker} from './Audio'
 
 const SAMPLE_RATE = 16_000
 
-export const createPhoneMicrophone = (): Microphone => {
+export const createPhoneMicrophone = ({setMode}: Pick<Speaker, 'setMode'>): Microphone => {
+  const blocksPlayback = Platform.OS === 'ios'
   // Serialised, so that `stop` cannot run before a pending `start`.
   const enqueue = createQueue()
   let stream: AudioStream | null = null
 
   return {
-    blocksPlayback: Platform.OS === 'ios',
+    blocksPlayback,
 
     start: onSamples =>
       enqueue(async () => {
@@ -29,6 +30,10 @@ export const createPhoneMicrophone = (): Microphone => {
         stream?.stop()
         stream?.release()
         stream = null
+
+        // The stream leaves the iOS session in measurement mode, which attenuates playback. expo-audio resets that
+        // mode only for 'doNotMix'. The session is inactive here, so this interrupts no other app.
+        if (blocksPlayback) await setMode('doNotMix')
       })
   }
 }

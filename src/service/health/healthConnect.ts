@@ -20,6 +20,9 @@ import {HealthSync} from './HealthSync'
 
 const TYPES = {night: 'SleepSession', reading: 'HeartRate'} as const
 
+// Deleting an unknown id can fail with a generic IPC error, which only its message identifies.
+const UNKNOWN_ID_ERROR = /invalid UID/i
+
 const STAGE_TYPES = {
   awake: SleepStageType.AWAKE,
   light: SleepStageType.LIGHT,
@@ -43,9 +46,17 @@ const checkAccess: HealthSync['checkAccess'] = async () => {
   return Object.values(TYPES).every(type => writable.some(({recordType}) => recordType === type)) ? 'granted' : 'denied'
 }
 
+const remove: HealthSync['remove'] = async (kind, id) => {
+  try {
+    await deleteRecordsByUuids(TYPES[kind], [], [id])
+  } catch (error) {
+    if (!UNKNOWN_ID_ERROR.test(String(error))) throw error
+  }
+}
+
 export const healthConnect: HealthSync = {
   checkAccess,
-  remove: (kind, id) => deleteRecordsByUuids(TYPES[kind], [], [id]),
+  remove,
 
   requestAccess: async () => {
     if ((await checkAccess()) === 'denied') {

@@ -17,6 +17,9 @@ import {HealthSync} from './HealthSync'
 const TYPES = {night: 'HKCategoryTypeIdentifierSleepAnalysis', reading: 'HKQuantityTypeIdentifierHeartRate'} as const
 const ID_KEY = 'LullwakeId'
 
+// HKError.errorNoData: no sample matches the predicate.
+const NO_DATA_ERROR = /com\.apple\.healthkit Code=11\b/
+
 const STAGE_VALUES = {
   awake: CategoryValueSleepAnalysis.awake,
   light: CategoryValueSleepAnalysis.asleepCore,
@@ -38,9 +41,13 @@ const remove: HealthSync['remove'] = async (kind, id) => {
   // A filter with an undefined value would match every sample that has ID_KEY.
   if (!id) throw new Error(`Cannot remove ${kind} samples: id is empty`)
 
-  await deleteObjects(TYPES[kind], {
-    metadata: {withMetadataKey: ID_KEY, operatorType: ComparisonPredicateOperator.equalTo, value: id}
-  })
+  try {
+    await deleteObjects(TYPES[kind], {
+      metadata: {withMetadataKey: ID_KEY, operatorType: ComparisonPredicateOperator.equalTo, value: id}
+    })
+  } catch (error) {
+    if (!NO_DATA_ERROR.test(String(error))) throw error
+  }
 }
 
 export const healthKit: HealthSync = {

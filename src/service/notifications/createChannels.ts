@@ -34,3 +34,12 @@ export const createChannels = async (): Promise<void> => {
     enableVibrate: false
   })
 }
+
+/** Whether the user has blocked or silenced `ALARM_CHANNEL` in the Android settings. */
+export const isAlarmChannelMuted = async (): Promise<boolean> => {
+  if (Platform.OS !== 'android') return false
+
+  const channel = await Notifications.getNotificationChannelAsync(ALARM_CHANNEL)
+
+  return channel ? channel.importance < Notifications.AndroidImportance.DEFAULT || channel.sound === null : false
+}

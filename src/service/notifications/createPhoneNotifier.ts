@@ -19,6 +19,19 @@ const scheduleAlarm = (date: number, index: number): Promise<string> =>
     trigger: {type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: ALARM_CHANNEL}
   })
 
+const cancelStaleAlarms = async (currentIds: string[]): Promise<void> => {
+  const scheduled = await Notifications.getAllScheduledNotificationsAsync()
+  const stale = scheduled.filter(request => isAlarm(request) && !currentIds.includes(request.identifier))
+
+  await Promise.all(stale.map(({identifier}) => Notifications.cancelScheduledNotificationAsync(identifier)))
+}
+
+const dismissPresentedAlarms = async (): Promise<void> => {
+  const presented = (await Notifications.getPresentedNotificationsAsync()).map(({request}) => request)
+
+  await Promise.all(presented.filter(isAlarm).map(({identifier}) => Notifications.dismissNotificationAsync(identifier)))
+}
+
 export const createPhoneNotifier = (): Notifier => {
   Notifications.setNotificationHandler({
     handleNotification: async ({request}) => ({
@@ -35,15 +48,9 @@ export const createPhoneNotifier = (): Notifier => {
       await createChannels()
 
       const currentIds = await Promise.all(instants.map(scheduleAlarm))
-      const scheduled = await Notifications.getAllScheduledNotificationsAsync()
-      const presented = (await Notifications.getPresentedNotificationsAsync()).map(({request}) => request)
 
-      await Promise.all([
-        ...scheduled
-          .filter(request => isAlarm(request) && !currentIds.includes(request.identifier))
-          .map(({identifier}) => Notifications.cancelScheduledNotificationAsync(identifier)),
-        ...presented.filter(isAlarm).map(({identifier}) => Notifications.dismissNotificationAsync(identifier))
-      ])
+      await cancelStaleAlarms(currentIds)
+      await dismissPresentedAlarms()
     },
 
     show: async notice => {

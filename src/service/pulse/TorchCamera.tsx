@@ -1,7 +1,7 @@
 import {ReactElement, useCallback, useEffect, useRef, useState} from 'react'
 import {Platform, StyleSheet} from 'react-native'
 
-import {Camera, CameraDevice, CameraRef, Frame, useFrameOutput} from 'react-native-vision-camera'
+import {Camera, CameraDevice, CameraRef, Frame, InterruptionReason, useFrameOutput} from 'react-native-vision-camera'
 import {scheduleOnRN} from 'react-native-worklets'
 
 import {ignoreErrors} from '@utility/ignoreErrors'
@@ -57,6 +57,13 @@ export const TorchCamera = (props: PulseCameraProps & {device: CameraDevice}): R
     return () => void ignoreErrors(() => controller.resetFocus())
   }, [isExposureLocked])
 
+  // Android reports a camera in use as an interruption with reason 'unknown'.
+  const handleInterruption = (reason: InterruptionReason): void => {
+    if (reason === 'video-device-not-available-in-background') return
+
+    onError(reason === 'video-device-not-available-due-to-system-pressure' ? 'failed' : 'inUse')
+  }
+
   return (
     <Camera
       ref={camera}
@@ -69,7 +76,7 @@ export const TorchCamera = (props: PulseCameraProps & {device: CameraDevice}): R
       // The default SurfaceView on Android cannot be clipped to a circle.
       implementationMode="compatible"
       onStarted={() => setHasStarted(true)}
-      onInterruptionStarted={reason => reason !== 'video-device-not-available-in-background' && onError('inUse')}
+      onInterruptionStarted={handleInterruption}
       onError={error => onError(/in use/i.test(error.message) ? 'inUse' : 'failed')}
       style={StyleSheet.absoluteFill}
     />

@@ -5,9 +5,15 @@ import {CameraController, VisionCamera} from 'react-native-vision-camera'
 /** Locks exposure and white balance until `resetFocus` is called. */
 export const lockExposure = async (controller: CameraController): Promise<void> => {
   if (Platform.OS === 'ios') {
-    await controller.lockCurrentExposure()
+    const {supportsExposureLocking, supportsWhiteBalanceLocking} = controller.device
 
-    return controller.lockCurrentWhiteBalance()
+    // An unsupported lock raises a native exception. Both are queued at once, so `resetFocus` cannot run between them.
+    await Promise.all([
+      supportsExposureLocking && controller.lockCurrentExposure(),
+      supportsWhiteBalanceLocking && controller.lockCurrentWhiteBalance()
+    ])
+
+    return
   }
 
   // lockCurrentExposure throws on Android, so lock AE and AWB through a metering action.
