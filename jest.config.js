@@ -19,6 +19,25 @@ const onNode = {
   sandboxInjectedGlobals: ['Math']
 }
 
+// A phone test runs once per platform, unless it is named *.ios.phone.test or *.android.phone.test.
+const createPhoneProject = (platform, otherPlatform) => ({
+  displayName: 'phone',
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/__tests__/*.phone.test.ts?(x)'],
+  testPathIgnorePatterns: ['/node_modules/', `\\.${otherPlatform}\\.phone\\.test`],
+  moduleNameMapper: aliases,
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
+  transform: {'\\.mjs$': 'babel-jest', '\\.wav$': '<rootDir>/test/assetAsName.js'},
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ES_MODULES}|${NATIVE_MODULES}|@?firebase)`,
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    '/node_modules/@react-native/babel-preset/'
+  ],
+  sandboxInjectedGlobals: ['Math']
+})
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -29,19 +48,7 @@ module.exports = {
       testPathIgnorePatterns: ['/node_modules/', '\\.(phone|server)\\.test']
     },
     {...onNode, displayName: 'server', testMatch: ['**/__tests__/*.server.test.ts']},
-    {
-      displayName: 'phone',
-      preset: 'jest-expo',
-      testMatch: ['**/__tests__/*.phone.test.ts?(x)'],
-      moduleNameMapper: aliases,
-      resolver: 'react-native-worklets/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      transform: {'\\.mjs$': 'babel-jest', '\\.wav$': '<rootDir>/test/assetAsName.js'},
-      transformIgnorePatterns: [
-        `/node_modules/(?!${ES_MODULES}|${NATIVE_MODULES})`,
-        '/node_modules/react-native-(reanimated|worklets)/plugin/',
-        '/node_modules/@react-native/babel-preset/'
-      ]
-    }
+    createPhoneProject('ios', 'android'),
+    createPhoneProject('android', 'ios')
   ]
 }
