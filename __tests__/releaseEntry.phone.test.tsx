@@ -5,11 +5,10 @@ import {act, fireEventAsync, renderAsync, screen} from '@testing-library/react-n
 import {EPOCH_MS} from '@constants/time'
 import {simulateActivity} from '@dev/sleeper/simulateActivity'
 import {toMotionSamples} from '@dev/sleeper/toMotionSamples'
-
-import {audioState, findActivePlayer, getActivePlayers} from '../test/native/audio'
-import {Accelerometer, deviceState} from '../test/native/device'
-import {notificationState} from '../test/native/notifications'
-import {openMemoryConnection} from '../test/openMemoryConnection'
+import {audioState, findActivePlayer, getActivePlayers} from '@test/native/audio'
+import {Accelerometer, deviceState} from '@test/native/device'
+import {notificationState} from '@test/native/notifications'
+import {openMemoryConnection} from '@test/openMemoryConnection'
 
 const ALARM_AT = Date.parse('2027-01-12T07:00:00+01:00')
 const EPOCH_COUNT = 180

@@ -1,8 +1,8 @@
 import {Platform, Vibration} from 'react-native'
 
-import {audioState, ExpoAudio, findActivePlayer, getActivePlayers, VolumeManager} from '../../../../test/native/audio'
-import {getLastCallOrder} from '../../../../test/native/getLastCallOrder'
-import {ALARM_DELAY_MS, startPhoneNight} from '../../../../test/native/startPhoneNight'
+import {audioState, ExpoAudio, findActivePlayer, getActivePlayers, VolumeManager} from '@test/native/audio'
+import {getLastCallOrder} from '@test/native/getLastCallOrder'
+import {ALARM_DELAY_MS, startPhoneNight} from '@test/native/startPhoneNight'
 
 const findAlarmPlayer = () => findActivePlayer('first_light.wav')
 

@@ -1,6 +1,6 @@
-import {audioState, findActivePlayer} from '../../../../test/native/audio'
-import {setAppState} from '../../../../test/native/device'
-import {ALARM_DELAY_MS, startPhoneNight} from '../../../../test/native/startPhoneNight'
+import {audioState, findActivePlayer} from '@test/native/audio'
+import {setAppState} from '@test/native/device'
+import {ALARM_DELAY_MS, startPhoneNight} from '@test/native/startPhoneNight'
 
 afterEach(() => jest.useRealTimers())
 

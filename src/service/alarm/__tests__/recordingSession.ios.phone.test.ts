@@ -1,7 +1,7 @@
-import {audioState, ExpoAudio, findActivePlayer} from '../../../../test/native/audio'
-import {setAppState} from '../../../../test/native/device'
-import {getLastCallOrder} from '../../../../test/native/getLastCallOrder'
-import {ALARM_DELAY_MS, startPhoneNight} from '../../../../test/native/startPhoneNight'
+import {audioState, ExpoAudio, findActivePlayer} from '@test/native/audio'
+import {setAppState} from '@test/native/device'
+import {getLastCallOrder} from '@test/native/getLastCallOrder'
+import {ALARM_DELAY_MS, startPhoneNight} from '@test/native/startPhoneNight'
 
 const PLAYBACK_SESSION = {category: 'playback', mode: 'default'}
 

@@ -1,6 +1,7 @@
 import {Platform} from 'react-native'
 
-import {audioState} from '../../../../test/native/audio'
+import {audioState} from '@test/native/audio'
+
 import {createPhoneMicrophone} from '../createPhoneMicrophone'
 import {createSpeaker} from '../createSpeaker'
 

@@ -1,7 +1,8 @@
 import {Platform} from 'react-native'
 
-import {audioState, ExpoAudio} from '../../../../test/native/audio'
-import {getLastCallOrder} from '../../../../test/native/getLastCallOrder'
+import {audioState, ExpoAudio} from '@test/native/audio'
+import {getLastCallOrder} from '@test/native/getLastCallOrder'
+
 import {createSpeaker} from '../createSpeaker'
 
 const SONG = {uri: 'file:///song.mp3'}

@@ -1,6 +1,7 @@
 import {Platform} from 'react-native'
 
-import {audioState, VolumeManager} from '../../../../test/native/audio'
+import {audioState, VolumeManager} from '@test/native/audio'
+
 import {phoneMediaVolume} from '../phoneMediaVolume'
 
 describe(`phoneMediaVolume on ${Platform.OS}`, () => {

@@ -1,6 +1,7 @@
 import {Platform} from 'react-native'
 
-import {deviceState} from '../../../../test/native/device'
+import {deviceState} from '@test/native/device'
+
 import {createSystemClock} from '../createSystemClock'
 
 describe(`createSystemClock on ${Platform.OS}`, () => {

@@ -1,4 +1,5 @@
-import {Brightness, deviceState} from '../../../../test/native/device'
+import {Brightness, deviceState} from '@test/native/device'
+
 import {createPhoneDisplay} from '../createPhoneDisplay'
 
 describe('createPhoneDisplay on ios', () => {

@@ -2,7 +2,8 @@ import {Platform} from 'react-native'
 
 import {BatteryState} from 'expo-battery'
 
-import {Battery, deviceState, Network, setAppState} from '../../../../test/native/device'
+import {Battery, deviceState, Network, setAppState} from '@test/native/device'
+
 import {phoneAppState} from '../phoneAppState'
 import {phoneNetwork} from '../phoneNetwork'
 import {readBattery} from '../readBattery'

@@ -2,12 +2,13 @@ import {Platform} from 'react-native'
 
 import {File, Paths} from 'expo-file-system'
 
-import {DocumentPicker, Sharing} from '../../../../test/native/files'
+import {DocumentPicker, Sharing} from '@test/native/files'
+
 import {phoneFiles} from '../phoneFiles'
 
 const getExportFile = () => new File(Paths.cache, 'exports/diary.csv')
 
-const shareDiary = write => phoneFiles.progress({name: 'diary.csv', mimeType: 'text/csv', write})
+const shareDiary = write => phoneFiles.share({name: 'diary.csv', mimeType: 'text/csv', write})
 
 const createCachedFile = path => {
   const file = new File(Paths.cache, path)

@@ -1,5 +1,6 @@
-import {HealthConnect, healthState} from '../../../../test/native/health'
-import {NIGHT, READING, toIsoTime} from '../../../../test/native/healthFixtures'
+import {HealthConnect, healthState} from '@test/native/health'
+import {NIGHT, READING, toIsoTime} from '@test/native/healthFixtures'
+
 import {healthConnect} from '../healthConnect'
 
 const ACTIVELY_RECORDED = 1

@@ -1,5 +1,6 @@
-import {HealthKit, healthState} from '../../../../test/native/health'
-import {NIGHT, READING, toIsoTime} from '../../../../test/native/healthFixtures'
+import {HealthKit, healthState} from '@test/native/health'
+import {NIGHT, READING, toIsoTime} from '@test/native/healthFixtures'
+
 import {healthKit} from '../healthKit'
 
 const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis'

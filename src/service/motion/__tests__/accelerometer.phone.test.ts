@@ -1,6 +1,7 @@
 import {Platform} from 'react-native'
 
-import {Accelerometer} from '../../../../test/native/device'
+import {Accelerometer} from '@test/native/device'
+
 import {accelerometer} from '../accelerometer'
 
 const SAMPLE = {x: 0.01, y: -0.02, z: -1, timestamp: 512.3}

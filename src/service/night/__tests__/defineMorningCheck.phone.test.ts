@@ -4,8 +4,9 @@ import {Platform} from 'react-native'
 
 import {BackgroundTaskResult} from 'expo-background-task'
 
-import {BackgroundTask, runBackgroundTask} from '../../../../test/native/backgroundTask'
-import {notificationState} from '../../../../test/native/notifications'
+import {BackgroundTask, runBackgroundTask} from '@test/native/backgroundTask'
+import {notificationState} from '@test/native/notifications'
+
 import {createPhoneServices} from '../../createPhoneServices'
 import {createOpenNight} from '../createOpenNight'
 import {defineMorningCheck} from '../defineMorningCheck'

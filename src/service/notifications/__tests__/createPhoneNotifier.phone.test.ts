@@ -4,7 +4,8 @@ import {Platform} from 'react-native'
 
 import {AndroidAudioUsage, AndroidImportance} from 'expo-notifications'
 
-import {NotificationHandler, NotificationPresenter, notificationState} from '../../../../test/native/notifications'
+import {NotificationHandler, NotificationPresenter, notificationState} from '@test/native/notifications'
+
 import {createPhoneNotifier} from '../createPhoneNotifier'
 
 const RING_AT = Date.parse('2027-01-12T06:01:00Z')

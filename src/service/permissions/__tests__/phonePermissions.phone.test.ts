@@ -2,9 +2,10 @@ import {Linking, Platform} from 'react-native'
 
 import {AndroidImportance} from 'expo-notifications'
 
-import {getLastCallOrder} from '../../../../test/native/getLastCallOrder'
-import {NotificationChannels, NotificationPermissions, notificationState} from '../../../../test/native/notifications'
-import {permissionState} from '../../../../test/native/permissions'
+import {getLastCallOrder} from '@test/native/getLastCallOrder'
+import {NotificationChannels, NotificationPermissions, notificationState} from '@test/native/notifications'
+import {permissionState} from '@test/native/permissions'
+
 import {phonePermissions} from '../phonePermissions'
 
 describe(`phonePermissions on ${Platform.OS}`, () => {

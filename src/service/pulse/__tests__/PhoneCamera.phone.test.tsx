@@ -2,15 +2,10 @@ import {Platform} from 'react-native'
 
 import {act, renderAsync, screen, waitFor} from '@testing-library/react-native'
 
-import {
-  CameraController,
-  CameraFactory,
-  CameraSession,
-  cameraState,
-  WIDE_ANGLE_CAMERA
-} from '../../../../test/native/camera'
-import {createFrame} from '../../../../test/native/createFrame'
-import {getLastCallOrder} from '../../../../test/native/getLastCallOrder'
+import {CameraController, CameraFactory, CameraSession, cameraState, WIDE_ANGLE_CAMERA} from '@test/native/camera'
+import {createFrame} from '@test/native/createFrame'
+import {getLastCallOrder} from '@test/native/getLastCallOrder'
+
 import {PhoneCamera} from '../PhoneCamera'
 
 const onError = jest.fn()
