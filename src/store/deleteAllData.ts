@@ -1,11 +1,11 @@
 import {DEFAULT_SETTINGS} from '@data/models/Settings'
 import {eraseRecords} from '@service/database/eraseRecords'
-import {listHealthTasks} from '@service/health/listHealthTasks'
+import {listHealthTasks} from '@service/health/healthMarks'
 import {ignoreErrors} from '@utility/ignoreErrors'
 
 import {AppDependencies} from './createStores'
 
-export type DeletionOutcome = 'deleted' | 'healthPending' | 'offline'
+type DeletionOutcome = 'deleted' | 'healthPending' | 'offline'
 
 /** Deletes the cloud backup first, so that nothing local is deleted if that request fails. */
 export const deleteAllData = async (

@@ -14,7 +14,7 @@ export interface Change {
 }
 
 /** Whether an incoming record overrides a local deletion marker. */
-export type DeletionPolicy = 'keepDeleted' | 'undelete'
+type DeletionPolicy = 'keepDeleted' | 'undelete'
 
 const readExistingVersions = (sql: Sql, records: HistoryRecord[]): Promise<RecordVersion[]> =>
   queryRecords(

@@ -13,7 +13,8 @@ export interface RecordRow {
 
 const SOURCES = [
   `SELECT id, updated_at,
-     json_set(nights.body, '$.kind', 'night', '$.epochs', json((SELECT body FROM night_epochs WHERE night_id = id))) AS body
+     json_set(nights.body, '$.kind', 'night', '$.epochs', json((SELECT body FROM night_epochs WHERE night_id = id)))
+       AS body
    FROM nights`,
   "SELECT id, updated_at, json_set(body, '$.kind', 'reading') AS body FROM readings",
   'SELECT id, updated_at, body FROM deletions'

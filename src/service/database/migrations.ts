@@ -8,6 +8,7 @@ export const MIGRATIONS = [
   );
   CREATE INDEX nights_by_end ON nights (end_at, id);
   CREATE INDEX nights_by_date ON nights (date);
+  CREATE INDEX night_versions ON nights (id, updated_at);
   CREATE TABLE night_epochs (night_id TEXT PRIMARY KEY REFERENCES nights ON DELETE CASCADE, body TEXT NOT NULL);
 
   CREATE TABLE open_nights (id TEXT PRIMARY KEY, body TEXT NOT NULL);
@@ -18,10 +19,12 @@ export const MIGRATIONS = [
 
   CREATE TABLE readings (id TEXT PRIMARY KEY, taken_at TEXT NOT NULL, updated_at TEXT NOT NULL, body TEXT NOT NULL);
   CREATE INDEX readings_by_time ON readings (taken_at, id);
+  CREATE INDEX reading_versions ON readings (id, updated_at);
 
   CREATE TABLE deletions (id TEXT PRIMARY KEY, updated_at TEXT NOT NULL, body TEXT NOT NULL);
   CREATE TABLE backup_marks (id TEXT PRIMARY KEY, updated_at TEXT NOT NULL, backup_id TEXT NOT NULL) WITHOUT ROWID;
-  CREATE TABLE health_marks (id TEXT PRIMARY KEY, kind TEXT NOT NULL, is_written INTEGER NOT NULL) WITHOUT ROWID;
+  CREATE TABLE health_marks (id TEXT PRIMARY KEY, kind TEXT NOT NULL, state TEXT NOT NULL) WITHOUT ROWID;
+  CREATE INDEX health_marks_by_state ON health_marks (state);
 
   CREATE TABLE feedback (id TEXT PRIMARY KEY, text TEXT NOT NULL, sent_at TEXT)`
 ]

@@ -1,6 +1,7 @@
 import {Deletion} from '@data/models/Snapshot'
 
 import {Sql} from './Database'
+import {queueHealthRemovals} from '../health/healthMarks'
 
 export const TABLES = {night: 'nights', reading: 'readings'}
 
@@ -10,4 +11,5 @@ export const saveDeletion = async (sql: Sql, deletion: Deletion): Promise<void> 
 
   await sql.run(`DELETE FROM ${TABLES[kind]} WHERE id = ?`, id)
   await sql.run('REPLACE INTO deletions VALUES (?, ?, ?)', id, updatedAt, JSON.stringify(deletion))
+  await queueHealthRemovals(sql, [deletion])
 }

@@ -1,20 +1,31 @@
+import {Night} from '@data/models/Night'
+import {PulseReading} from '@data/models/Pulse'
+
+import {queryRecords} from '../database/queryRecords'
 import {TABLES} from '../database/saveDeletion'
 import {Services} from '../Services'
-import {HealthTask} from './listHealthTasks'
+import {HealthTask} from './healthMarks'
 
-export const runHealthTask = async ({database, health}: Services, {action, kind, id}: HealthTask): Promise<void> => {
-  if (action === 'remove') {
-    await health.remove(kind, id)
-
-    return database.run('DELETE FROM health_marks WHERE id = ?', id)
-  }
-
-  const [row] = await database.all<{body: string}>(`SELECT body FROM ${TABLES[kind]} WHERE id = ?`, id)
-
-  if (!row) return
-
-  // Insert the mark first, so that a partly written record is also removed after deletion.
-  await database.run('REPLACE INTO health_marks VALUES (?, ?, 0)', id, kind)
-  await (kind === 'night' ? health.writeNight : health.writeReading)(JSON.parse(row.body))
-  await database.run('UPDATE health_marks SET is_written = 1 WHERE id = ?', id)
+const removeRecord = async ({database, health}: Services, {kind, id}: HealthTask): Promise<void> => {
+  await health.remove(kind, id)
+  await database.run("DELETE FROM health_marks WHERE id = ? AND state = 'removing'", id)
 }
+
+const writeRecord = async ({database, health}: Services, {kind, id}: HealthTask): Promise<void> => {
+  // Set before the write, so that a partly written record is also removed after deletion.
+  await database.run("UPDATE health_marks SET state = 'writing' WHERE id = ? AND state = 'queued'", id)
+
+  const [record] = await queryRecords<Night | PulseReading>(
+    database,
+    `SELECT body FROM ${TABLES[kind]} WHERE id = ?`,
+    id
+  )
+
+  if (!record) return
+
+  await ('bpm' in record ? health.writeReading(record) : health.writeNight(record))
+  await database.run("UPDATE health_marks SET state = 'written' WHERE id = ? AND state = 'writing'", id)
+}
+
+export const runHealthTask = (services: Services, task: HealthTask): Promise<void> =>
+  task.state === 'removing' ? removeRecord(services, task) : writeRecord(services, task)

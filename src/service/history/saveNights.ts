@@ -1,6 +1,7 @@
 import {NightRecord} from '@data/models/Night'
 
 import {Sql} from '../database/Database'
+import {queueHealthWrites} from '../health/healthMarks'
 
 /** Upserts nights with their epochs. Call it in a transaction. */
 export const saveNights = async (sql: Sql, records: NightRecord[]): Promise<void> => {
@@ -12,5 +13,10 @@ export const saveNights = async (sql: Sql, records: NightRecord[]): Promise<void
   await sql.run(
     'REPLACE INTO night_epochs SELECT key, value FROM json_each(?)',
     JSON.stringify(Object.fromEntries(records.map(({id, epochs}) => [id, epochs])))
+  )
+  await queueHealthWrites(
+    sql,
+    'night',
+    records.filter(({stageRuns}) => stageRuns.length > 0)
   )
 }

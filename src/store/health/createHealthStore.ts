@@ -2,7 +2,7 @@ import {createStore, StoreApi} from 'zustand'
 
 import {MINUTE_MS} from '@constants/time'
 import {createRetrier} from '@service/clock/createRetrier'
-import {listHealthTasks} from '@service/health/listHealthTasks'
+import {listHealthTasks} from '@service/health/healthMarks'
 import {runHealthTask} from '@service/health/runHealthTask'
 import {Services} from '@service/Services'
 import {ignoreErrors} from '@utility/ignoreErrors'
@@ -50,7 +50,7 @@ export const createHealthStore = (services: Services, settingsStore: SettingsSto
       let failureCount = 0
 
       for (const [doneCount, task] of tasks.entries()) {
-        if (task.action === 'write' && !isSyncEnabled()) break
+        if (task.state !== 'removing' && !isSyncEnabled()) break
 
         set({progress: {doneCount, totalCount: tasks.length}})
         await runHealthTask(services, task).catch(() => failureCount++)

@@ -65,6 +65,24 @@ test('a failed removal is retried after a relaunch', async () => {
   expect(getWrittenIds()).not.toContain(records[0].id)
 })
 
+test('a night that is restored before its removal has run stays in the health store', async () => {
+  await enableSync()
+  await device.getActions('transfer').exportSnapshot()
+  jest.spyOn(device.services.health, 'remove').mockRejectedValue(new Error('Injected failure'))
+  await deleteFirstNight()
+  device.files.nextPick = device.files.sharedFiles[0]
+  await device.getActions('transfer').restoreFromFile()
+  await device.relaunch()
+  expect(getWrittenIds()).toEqual(getIds(records))
+})
+
+test('deleting a night that was never written does not call the health store', async () => {
+  const remove = jest.spyOn(device.services.health, 'remove')
+
+  await deleteFirstNight()
+  expect(remove).not.toHaveBeenCalled()
+})
+
 test.each(['denied', 'unavailable'])('sync stays off with a notice if access is %s', async healthAccess => {
   await device.setSimulation({healthAccess})
   await enableSync()
