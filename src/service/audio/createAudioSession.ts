@@ -4,6 +4,7 @@ import {ignoreErrors} from '@utility/ignoreErrors'
 
 import {runWithTimeout} from '../clock/timers'
 import {Services} from '../Services'
+import {addMicrophoneWatchdog} from './addMicrophoneWatchdog'
 import {InterruptionMode, SampleListener} from './Audio'
 import {startKeepAliveAudio} from './startKeepAliveAudio'
 
@@ -30,7 +31,8 @@ export interface AudioSession {
 
 /** Sole owner of the audio session. It stops the microphone and sets the audio mode before any playback. */
 export const createAudioSession = (services: Services): AudioSession => {
-  const {appState, clock, microphone, speaker} = services
+  const {appState, clock, speaker} = services
+  const microphone = addMicrophoneWatchdog(services.microphone, clock)
   const enqueue = createQueue()
   const playbacks: Partial<Record<(typeof CHANNELS)[number], Playback | null>> = {}
   let night: {onSamples: SampleListener | null} | null = null
@@ -43,30 +45,37 @@ export const createAudioSession = (services: Services): AudioSession => {
   const setMode = (interruptionMode: InterruptionMode): Promise<void> =>
     runStep(() => speaker.setMode(interruptionMode))
 
+  const resetMode = (): Promise<void> => setMode('duckOthers')
+
   const reconcileSession = async (): Promise<void> => {
     const playback = CHANNELS.map(channel => playbacks[channel]).find(Boolean)
     const nextListener = night && !playback && appState.isActive() ? night.onSamples : null
     const isKeptAlive = night !== null && !(nextListener && microphone.blocksPlayback)
 
-    if (active && active.playback !== playback) {
+    const hasPlaybackEnded = active !== null && active.playback !== playback
+    const hasRecordingEnded = listener !== null && listener !== nextListener
+
+    if (hasPlaybackEnded) {
       await ignoreErrors(() => active?.stop?.())
       active = null
     }
 
-    if (listener && listener !== nextListener) await runStep(microphone.stop)
+    if (hasRecordingEnded) await runStep(microphone.stop)
 
     if (stopKeepAlive && !isKeptAlive) {
       await ignoreErrors(stopKeepAlive)
       stopKeepAlive = undefined
     }
 
-    if (!active && (playback || isKeptAlive)) await setMode(playback ? 'doNotMix' : 'mixWithOthers')
+    // On Android, setting the mode also resets a call's audio routing, so it is set only when it may have changed.
+    if (playback && !active) {
+      await setMode('doNotMix')
+    } else if (!playback && isKeptAlive && (!stopKeepAlive || hasPlaybackEnded || hasRecordingEnded)) {
+      await setMode('mixWithOthers')
+    }
+
     if (isKeptAlive) stopKeepAlive ??= await ignoreErrors(() => startKeepAliveAudio(services))
-    if (playback)
-      active ??= {
-        playback,
-        stop: await ignoreErrors(() => playback({isKeptAlive, resetMode: () => setMode('duckOthers')}))
-      }
+    if (playback) active ??= {playback, stop: await ignoreErrors(() => playback({isKeptAlive, resetMode}))}
     if (nextListener && nextListener !== listener) await runStep(() => microphone.start(nextListener))
 
     listener = nextListener

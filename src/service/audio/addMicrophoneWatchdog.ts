@@ -1,0 +1,46 @@
+import {Cancel} from '@utility/Cancel'
+import {ignoreErrors} from '@utility/ignoreErrors'
+
+import {Microphone, SampleListener} from './Audio'
+import {Clock} from '../clock/Clock'
+import {startInterval} from '../clock/timers'
+
+const STALL_TIMEOUT_MS = 15_000
+
+/** Restarts `microphone` when its buffers stop, because iOS does not resume the stream after an interruption. */
+export const addMicrophoneWatchdog = (microphone: Microphone, clock: Clock): Microphone => {
+  let listener: SampleListener | null = null
+  let hasNewSamples = false
+  let stopPolling: Cancel | undefined
+
+  const handleSamples: SampleListener = (samples, sampleRate) => {
+    hasNewSamples = true
+    listener?.(samples, sampleRate)
+  }
+
+  const restartStream = async (): Promise<void> => {
+    await microphone.stop()
+    if (listener) await microphone.start(handleSamples)
+  }
+
+  return {
+    blocksPlayback: microphone.blocksPlayback,
+
+    start: onSamples => {
+      listener = onSamples
+      stopPolling = startInterval(clock, STALL_TIMEOUT_MS, () => {
+        if (!hasNewSamples) void ignoreErrors(restartStream)
+        hasNewSamples = false
+      })
+
+      return microphone.start(handleSamples)
+    },
+
+    stop: () => {
+      listener = null
+      stopPolling?.()
+
+      return microphone.stop()
+    }
+  }
+}
