@@ -1,51 +1,16 @@
-import {ReactElement, ReactNode} from 'react'
-import {Modal, ScrollView, View} from 'react-native'
+import {ComponentProps, ReactElement} from 'react'
+import {Modal} from 'react-native'
 
-import {COMMON_TEXT} from '@constants/wording/common'
-
-import {AppText} from '../AppText'
-import {DoubleTapGuard} from '../DoubleTapGuard'
-import {Heading} from '../Heading'
-import {PillButton, PillButtonProps} from '../PillButton'
-import styles from './index.styled'
-
-interface Props {
-  title: string
-  body?: string
-  actions?: PillButtonProps[]
-  dismissLabel?: string
-  /** Uses the dim Night mode palette. */
-  isDim?: boolean
-  onDismiss: () => void
-  children?: ReactNode
-}
+import {DialogPanel} from './DialogPanel'
 
 /** A modal dialog that is open while it is mounted. */
-export const Dialog = (props: Props): ReactElement => {
-  const {title, body, actions = [], dismissLabel = COMMON_TEXT.cancel, isDim, onDismiss, children} = props
-  const buttons: PillButtonProps[] = [...actions, {label: dismissLabel, variant: 'outline', onPress: onDismiss}]
-
-  return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>
-      <View style={styles.scrim}>
-        <ScrollView style={[styles.box, isDim && styles.dimBox]} contentContainerStyle={styles.content}>
-          <Heading type="heading" tone={isDim ? 'ember' : 'text'}>
-            {title}
-          </Heading>
-
-          {body && <AppText tone={isDim ? 'ember' : 'quiet'}>{body}</AppText>}
-
-          {children}
-
-          <View style={styles.buttons}>
-            {buttons.map(button => (
-              <PillButton key={button.label} {...button} size="small" variant={isDim ? 'night' : button.variant} />
-            ))}
-          </View>
-        </ScrollView>
-
-        <DoubleTapGuard />
-      </View>
-    </Modal>
-  )
-}
+export const Dialog = (props: ComponentProps<typeof DialogPanel>): ReactElement => (
+  <Modal
+    transparent
+    statusBarTranslucent
+    navigationBarTranslucent
+    aria-label={props.title}
+    onRequestClose={props.onDismiss}>
+    <DialogPanel {...props} />
+  </Modal>
+)

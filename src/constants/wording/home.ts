@@ -23,7 +23,7 @@ export const HOME_TEXT = {
 
   checksTitle: 'Before you sleep',
   lowBattery: 'The battery is low and not charging. Plug the phone in.',
-  noSecondAlarm: 'Notifications are off, so there is no second alarm if Lullwake gets closed.',
+  noSecondAlarm: 'Notifications are off or muted, so there is no second alarm if Lullwake gets closed.',
   earbuds: 'If earbuds or a speaker are connected, the alarm plays there.',
   keepOpen: 'Keep Lullwake open. If it is closed, an iPhone on silent only vibrates.',
   allowNotifications: 'Allow notifications',

@@ -24,9 +24,10 @@ export const NightModeScreen = (): ReactNode => {
   const openDialog = useCallback(() => setIsDialogOpen(true), [])
   const closeDialog = useCallback(() => setIsDialogOpen(false), [])
 
-  useHardwareBack(openDialog)
+  useHardwareBack(isDialogOpen ? closeDialog : openDialog)
 
   if (!night) return null
+  if (isDialogOpen) return <SaveDialog hasAlarm={night.alarm !== null} onDismiss={closeDialog} />
 
   const footer = (
     <>
@@ -49,8 +50,6 @@ export const NightModeScreen = (): ReactNode => {
 
         <SensingStatus usesMotion={night.usesMotion} />
       </View>
-
-      {isDialogOpen && <SaveDialog hasAlarm={night.alarm !== null} onDismiss={closeDialog} />}
     </Page>
   )
 }

@@ -6,6 +6,7 @@ import {Heading} from '@components/Heading'
 import {IconButton} from '@components/IconButton'
 import {Page} from '@components/Page'
 import {PillButton} from '@components/PillButton'
+import {useAnnouncement} from '@components/useAnnouncement'
 import {COMMON_TEXT} from '@constants/wording/common'
 import {ONBOARDING_TEXT} from '@constants/wording/onboarding'
 import {useActions} from '@store/AppContext'
@@ -21,6 +22,8 @@ export const OnboardingScreen = (): ReactElement => {
   const {setFields} = useActions('settings')
   const [step, setStep] = useState(0)
   const panel = ONBOARDING_TEXT.panels.at(step)
+
+  useAnnouncement(panel?.title ?? ONBOARDING_TEXT.permissionsTitle)
 
   const header = (
     <View style={styles.header}>
@@ -46,7 +49,7 @@ export const OnboardingScreen = (): ReactElement => {
   return (
     <Page header={header} footer={footer}>
       {panel ? (
-        <View style={layout.hero} aria-live="polite">
+        <View style={layout.hero}>
           <BedtimePicture scene={panel.picture} />
 
           <Heading type="title" isCentred>

@@ -9,6 +9,7 @@ import {Heading} from '@components/Heading'
 import {Icon} from '@components/Icon'
 import {Page} from '@components/Page'
 import {PillButton} from '@components/PillButton'
+import {useAnnouncement} from '@components/useAnnouncement'
 import {useHardwareBack} from '@components/useHardwareBack'
 import {DAY_MIN} from '@constants/time'
 import {NIGHT_TEXT} from '@constants/wording/night'
@@ -32,7 +33,9 @@ export const RingingScreen = (): ReactElement => {
   const {endNight, snoozeAlarm} = useActions('night')
   const phase = useStoreValue('night', state => state.activeNight?.night.phase)
   const isMorning = useStoreValue('device', ({now, timeZone}) => getMinuteOfDay(now, timeZone) < DAY_MIN / 2)
+  const greeting = isMorning ? NIGHT_TEXT.morningGreeting : NIGHT_TEXT.dayGreeting
 
+  useAnnouncement(greeting)
   useHardwareBack()
 
   const footer = (
@@ -45,11 +48,11 @@ export const RingingScreen = (): ReactElement => {
 
   return (
     <Page backdrop={SUNRISE} footer={footer}>
-      <View role="alert" style={layout.hero}>
+      <View style={layout.hero}>
         <Icon name="sunny" size={88} tone="dawn" />
 
         <Heading type="title" isCentred>
-          {isMorning ? NIGHT_TEXT.morningGreeting : NIGHT_TEXT.dayGreeting}
+          {greeting}
         </Heading>
 
         <BigTime time={useClockTime()} type="clock" maxSize={88} />

@@ -5,6 +5,7 @@ import {AppText} from '@components/AppText'
 import {Dialog} from '@components/Dialog'
 import {IconButton} from '@components/IconButton'
 import {PillButton} from '@components/PillButton'
+import {useAnnouncement} from '@components/useAnnouncement'
 import {COMMON_TEXT} from '@constants/wording/common'
 import {TREND_TEXT} from '@constants/wording/trends'
 import {GOAL_LIMITS_MIN} from '@data/models/Settings'
@@ -17,6 +18,8 @@ const STEP_MIN = 15
 export const GoalButton = ({goalMin}: {goalMin: number}): ReactElement => {
   const {setPreferences} = useActions('settings')
   const [isOpen, setIsOpen] = useState(false)
+
+  useAnnouncement(isOpen ? formatDuration(goalMin) : undefined)
 
   return (
     <>
@@ -37,7 +40,7 @@ export const GoalButton = ({goalMin}: {goalMin: number}): ReactElement => {
               onPress={() => setPreferences({goalMin: goalMin - STEP_MIN})}
             />
 
-            <AppText type="heading" isCentred aria-live="polite" style={layout.fill}>
+            <AppText type="heading" isCentred style={layout.fill}>
               {formatDuration(goalMin)}
             </AppText>
 

@@ -7,6 +7,7 @@ import {Period, getPeriodContaining, PeriodUnit, shiftDate} from '@analysis/tren
 import {AsyncContent} from '@components/AsyncContent'
 import {Heading} from '@components/Heading'
 import {IconButton} from '@components/IconButton'
+import {useAnnouncement} from '@components/useAnnouncement'
 import {TREND_TEXT} from '@constants/wording/trends'
 import {readFirstDate} from '@service/history/readFirstDate'
 import {readTrends} from '@service/history/readTrends'
@@ -42,6 +43,7 @@ export const PeriodView = ({unit, today}: Props): ReactElement => {
   )
 
   const trends = useRecords(useCallback(sql => readTrends(sql, period, today), [period, today]))
+  const title = formatPeriodTitle(period, today)
   const hasEarlier = firstDate < period.first
   const hasLater = period.last < today
   const showEarlier = (): void => setAnchorDate(shiftDate(period.first, -1))
@@ -56,6 +58,8 @@ export const PeriodView = ({unit, today}: Props): ReactElement => {
       if (translationX < -SWIPE_DISTANCE && hasLater) showLater()
     })
 
+  useAnnouncement(title)
+
   return (
     <ScrollView tabIndex={0} contentContainerStyle={layout.grow}>
       <GestureDetector gesture={swipe} touchAction="pan-y">
@@ -69,8 +73,8 @@ export const PeriodView = ({unit, today}: Props): ReactElement => {
               onPress={showEarlier}
             />
 
-            <Heading isCentred aria-live="polite" style={layout.fill}>
-              {formatPeriodTitle(period, today)}
+            <Heading isCentred style={layout.fill}>
+              {title}
             </Heading>
 
             <IconButton

@@ -48,7 +48,8 @@ export const Dial = ({minute, nowMinute, windowMin, timeLeft, onDrag, onSet}: Pr
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // role="slider" does not set the adjustable trait on iOS.
+          accessibilityRole="adjustable"
           aria-label={HOME_TEXT.dial}
           aria-valuemin={0}
           aria-valuemax={DAY_MIN}
