@@ -34,7 +34,7 @@ if (!missing) {
   cpSync('firestore.rules', 'dev/build/firestore.rules')
   startMailCatcher()
   runCommand(
-    `firebase emulators:exec --project ${DEMO_PROJECT.projectId} --only auth,firestore,functions "${runFromRoot} dev:login && ${command}"`
+    `firebase emulators:exec --project ${DEMO_PROJECT.projectId} --log-verbosity QUIET "${runFromRoot} dev:login && ${command}"`
   )
 } else if (values.optional) {
   console.warn(`Could not find ${missing}. Starting without sign-in, backup and feedback.`)

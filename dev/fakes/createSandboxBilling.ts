@@ -20,7 +20,7 @@ export interface Receipt {
   changedAt: number
 }
 
-export interface SandboxBilling extends Billing {
+interface SandboxBilling extends Billing {
   expireSubscription: () => Promise<void>
 }
 

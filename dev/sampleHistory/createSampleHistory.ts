@@ -18,7 +18,7 @@ export interface SampleOptions {
   routine?: (typeof ROUTINES)[number]
 }
 
-export interface SampleHistory {
+interface SampleHistory {
   nights: NightRecord[]
   readings: PulseReading[]
 }

@@ -67,6 +67,15 @@ describeDevices(settings => {
     await auditScreen(page, 'history-lapsed')
   })
 
+  test('a night that is locked by a lapse passes the audit', async ({app, page}) => {
+    await app.launch({settings, history: {days: 8}, isPremium: true})
+    await app.openTab('History')
+    await app.tap(/Thu 31 Dec/)
+    await page.evaluate(() => harness.expirePremium())
+    await app.expectText('This night is kept for you')
+    await auditScreen(page, 'detail-locked')
+  })
+
   for (const [name, history] of Object.entries(HISTORIES)) {
     test(`the Month graphs pass the audit with the "${name}" history`, async ({app, page}) => {
       await app.launch({settings, now: END_OF_JANUARY, history, isPremium: true})

@@ -42,6 +42,29 @@ describeDevices(settings => {
     await auditScreen(page, 'detail-tracked')
   })
 
+  test('a night with no movement passes the audit', async ({app, page}) => {
+    await app.launch({settings, simulation: {sleeper: 'still'}})
+    await app.startNight()
+    await app.advanceTime(2 * HOUR_MS)
+    await app.tap('Stop', 'Save', 'Skip')
+    await app.expectText('Lay the phone on the mattress')
+    await auditScreen(page, 'detail-still')
+  })
+
+  test('a partly tracked night passes the audit', async ({app, page}) => {
+    await app.launch({settings})
+    await app.startNight()
+
+    for (const isInBackground of [false, true, false]) {
+      await app.setSimulation({isInBackground})
+      await app.advanceTime(HOUR_MS)
+    }
+
+    await app.tap('Stop', 'Save', 'Skip')
+    await app.expectText('Not tracked', 'Too little was tracked for a score')
+    await auditScreen(page, 'detail-patchy')
+  })
+
   test('the warnings around a night pass the audit', async ({app, page}) => {
     await app.launch({
       settings: {...settings, hasSeenAlarmTips: false},

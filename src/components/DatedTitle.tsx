@@ -3,7 +3,7 @@ import {View} from 'react-native'
 
 import {layout} from '@styles/layout'
 import {useIsCompactLayout} from '@styles/useIsCompactLayout'
-import {formatDate} from '@utility/formatDate'
+import {formatIsoDate} from '@utility/dateFormats'
 
 import {AppText} from './AppText'
 import {Heading} from './Heading'
@@ -18,7 +18,7 @@ export const DatedTitle = ({date, title, children}: Props): ReactElement => (
   <View style={layout.row}>
     <View style={layout.fill}>
       <AppText type="caption" tone="quiet">
-        {formatDate(date, useIsCompactLayout() ? 'short' : 'title')}
+        {formatIsoDate(date, useIsCompactLayout() ? 'short' : 'title')}
       </AppText>
 
       <Heading type="title">{title}</Heading>

@@ -8,7 +8,7 @@ import {layout} from '@styles/layout'
 import {SPACE} from '@styles/metrics'
 import {surfaces} from '@styles/surfaces'
 import {useIsCompactLayout} from '@styles/useIsCompactLayout'
-import {formatDate, isSameYear} from '@utility/formatDate'
+import {formatIsoDate, isSameYear} from '@utility/dateFormats'
 import {formatDuration} from '@utility/formatDuration'
 
 import {AppText} from './AppText'
@@ -37,14 +37,14 @@ export const NightRow = memo(function NightRow({night, previousDate, today, onPr
   return (
     <View style={styles.item}>
       {startsMonth && (
-        <Heading>{formatDate(night.date, isSameYear(night.date, today) ? 'month' : 'monthAndYear')}</Heading>
+        <Heading>{formatIsoDate(night.date, isSameYear(night.date, today) ? 'month' : 'monthAndYear')}</Heading>
       )}
 
       <Touchable onPress={() => onPress(night.id)} style={[surfaces.card, styles.row]}>
         <ScoreRing qualityPct={night.qualityPct} />
 
         <View style={layout.fill}>
-          <AppText weight="bold">{formatDate(night.date, 'short')}</AppText>
+          <AppText weight="bold">{formatIsoDate(night.date, 'short')}</AppText>
 
           <AppText type="caption" tone="quiet">
             {describeNight(night)}

@@ -5,7 +5,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack'
 import {useReducedMotion} from 'react-native-reanimated'
 
 import {StackRoutes} from '@constants/routes'
-import {AccountScreen} from '@screens/Account'
+import {ManageAccountScreen} from '@screens/Account'
 import {ArticleScreen} from '@screens/Article'
 import {CompareScreen} from '@screens/Compare'
 import {DeleteDataScreen} from '@screens/DeleteData'
@@ -72,7 +72,7 @@ export const RootStack = (): ReactElement => {
 
             <Screen name="SignIn" component={SignInScreen} />
 
-            <Screen name="Account" component={AccountScreen} />
+            <Screen name="Account" component={ManageAccountScreen} />
 
             <Screen name="Feedback" component={FeedbackScreen} />
 

@@ -6,7 +6,7 @@ import {apportion} from '@utility/apportion'
 /** What each part is worth. Depth alone can earn more, as a bonus. */
 export const QUALITY_POINTS = {duration: 40, depth: 30, continuity: 20, onset: 10} as const
 
-export interface QualityScore {
+interface QualityScore {
   qualityPct: number
   /** Whole points that add up to the score before it is capped at 100. */
   parts: Record<keyof typeof QUALITY_POINTS, number>

@@ -10,7 +10,7 @@ import {findBursts} from './findBursts'
 import {keepBreathingRhythm} from './keepBreathingRhythm'
 import type {SoundFrame} from './SoundFrame'
 
-export interface SnoreDetector {
+interface SnoreDetector {
   /** Takes the next mono samples, in chunks of any size, and keeps none of them. Throws under 8 kHz. */
   add(samples: Int16Array, sampleRate: number): void
   /** Null when under half of the epoch was heard. Call it during a pause too: that is how the pause is noticed. */

@@ -2,7 +2,7 @@ import {count, mean} from 'd3-array'
 
 import {Day, DaySleep} from './summariseDays'
 
-export interface Average {
+interface Average {
   /** One value per day, null where missing. */
   values: (number | null)[]
   mean: number | null

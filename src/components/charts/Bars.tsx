@@ -12,7 +12,7 @@ const BAR_WIDTH_RATIO = 0.64
 // A zero value stays visible, to distinguish it from a gap.
 const MIN_HEIGHT = 3
 
-export interface Bar {
+export interface BarDatum {
   column: number
   from: number
   to: number
@@ -21,7 +21,7 @@ export interface Bar {
 
 interface Props {
   plot: Plot
-  bars: Bar[]
+  bars: BarDatum[]
   maxRadius?: number
 }
 
@@ -29,7 +29,7 @@ interface Props {
 export const Bars = ({plot: {toX, toY, columnWidth}, bars, maxRadius}: Props): ReactNode => {
   const width = columnWidth * BAR_WIDTH_RATIO
 
-  const buildBarPath = ({column, from, to}: Bar): string => {
+  const buildBarPath = ({column, from, to}: BarDatum): string => {
     const height = Math.max(MIN_HEIGHT, Math.abs(toY(from) - toY(to)))
 
     return buildRoundedRectPath(

@@ -1,4 +1,4 @@
-import {formatCount} from '@utility/formatCount'
+import {formatQuantity} from '@utility/formatQuantity'
 
 export const HISTORY_TEXT = {
   title: 'History',
@@ -6,7 +6,7 @@ export const HISTORY_TEXT = {
   emptyTitle: 'Your nights will gather here',
   emptyBody: 'Track one to see its stages and score.',
   toAlarm: 'Set the alarm',
-  olderKept: (count: number): string => `${formatCount(count, 'older night')} ${count === 1 ? 'is' : 'are'} kept`,
+  olderKept: (count: number): string => `${formatQuantity(count, 'older night')} ${count === 1 ? 'is' : 'are'} kept`,
   olderKeptDetail: 'Nothing is deleted. Renew Premium to open them.'
 }
 

@@ -1,4 +1,4 @@
-import {formatCount} from '@utility/formatCount'
+import {formatQuantity} from '@utility/formatQuantity'
 
 export const PULSE_TEXT = {
   tabTitle: 'Pulse',
@@ -55,9 +55,9 @@ export const PULSE_TEXT = {
   saved: 'Pulse saved',
   range: {below: 'Below your usual range', within: 'Within your usual range', above: 'Above your usual range'},
   rangeBasis: (count: number, isMornings: boolean): string =>
-    `From your last ${formatCount(count, isMornings ? 'morning' : 'reading')}`,
+    `From your last ${formatQuantity(count, isMornings ? 'morning' : 'reading')}`,
   rangeSummary: (low: number, high: number): string => `Your usual range is ${low} to ${high}`,
-  rangeNeeds: (count: number): string => `Your usual range shows after ${formatCount(count, 'more saved reading')}.`,
+  rangeNeeds: (count: number): string => `Your usual range shows after ${formatQuantity(count, 'more saved reading')}.`,
 
   deniedTitle: 'The camera is off for Lullwake',
   deniedBody:

@@ -1,4 +1,4 @@
-import {formatCount} from '@utility/formatCount'
+import {formatQuantity} from '@utility/formatQuantity'
 
 export const TREND_TEXT = {
   previous: (unit: string): string => `Previous ${unit}`,
@@ -24,10 +24,10 @@ export const TREND_TEXT = {
   mood: 'Mood',
   moodOutOf: (mood: number): string => `${mood} of 5`,
 
-  points: (points: number): string => formatCount(points, 'point'),
+  points: (points: number): string => formatQuantity(points, 'point'),
   change: (size: string, isUp: boolean): string => `${isUp ? 'up' : 'down'} ${size}`,
   noChange: 'no change',
-  basis: (count: number, of: number): string => `Average · ${count} of ${formatCount(of, 'night')}`,
+  basis: (count: number, of: number): string => `Average · ${count} of ${formatQuantity(of, 'night')}`,
   changeBasis: (unit: string): string => `Changes are on the ${unit} before. Touch a graph to read a day.`,
   notTracked: 'not tracked',
   notScored: 'no score',

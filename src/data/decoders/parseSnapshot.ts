@@ -4,7 +4,7 @@ import * as t from 'io-ts'
 import {getRecordDecoder} from './recordDecoders'
 import {SNAPSHOT_HEADER, SnapshotRecord} from '../models/Snapshot'
 
-export type SnapshotErrorCode = 'empty' | 'tooLarge' | 'truncated' | 'unknownFormat' | 'newerFormat' | 'invalid'
+type SnapshotErrorCode = 'empty' | 'tooLarge' | 'truncated' | 'unknownFormat' | 'newerFormat' | 'invalid'
 
 export class SnapshotError extends Error {
   readonly code: SnapshotErrorCode

@@ -15,7 +15,7 @@ import {ScreenProps} from '@constants/routes'
 import {ACCOUNT_TEXT} from '@constants/wording/account'
 import {useActions, useStoreValue} from '@store/AppContext'
 
-export const AccountScreen = ({navigation}: ScreenProps<'Account'>): ReactElement => {
+export const ManageAccountScreen = ({navigation}: ScreenProps<'Account'>): ReactElement => {
   const actions = useActions('account')
   const email = useStoreValue('account', state => state.account?.email)
   const form = useForm({defaultValues: {password: ''}})

@@ -18,7 +18,7 @@ import {readNightPair} from '@service/history/readNightPair'
 import {useStoreValue} from '@store/AppContext'
 import {useRecords} from '@store/history/useRecords'
 import {layout} from '@styles/layout'
-import {formatDay} from '@utility/formatDate'
+import {formatDay} from '@utility/dateFormats'
 
 import {FigureTable} from './components/FigureTable'
 import {HypnogramPair} from './components/HypnogramPair'

@@ -8,7 +8,7 @@ import {Icon} from '@components/Icon'
 import {LockIcon} from '@components/LockIcon'
 import {OutlinePill} from '@components/OutlinePill'
 import {Page} from '@components/Page'
-import {SegmentedControl} from '@components/SegmentedControl'
+import {SegmentedPicker} from '@components/SegmentedPicker'
 import {COMPARE_TEXT, HISTORY_TEXT} from '@constants/wording/history'
 import {useStoreValue} from '@store/AppContext'
 import {usePremiumGate} from '@store/premium/usePremiumGate'
@@ -37,7 +37,7 @@ export const HistoryScreen = (): ReactElement => {
         </OutlinePill>
       </DatedTitle>
 
-      <SegmentedControl
+      <SegmentedPicker
         isTabs
         label={HISTORY_TEXT.title}
         options={VIEWS.map(value => ({

@@ -13,7 +13,7 @@ import {useStoreValue} from '@store/AppContext'
 import {useNight} from '@store/history/useNight'
 import {useIsNightLocked} from '@store/premium/useIsNightLocked'
 import {useIsCompactLayout} from '@styles/useIsCompactLayout'
-import {formatDay, formatNightDates} from '@utility/formatDate'
+import {formatDay, formatNightDates} from '@utility/dateFormats'
 import {getLocalDate} from '@utility/wallClock'
 
 import {DiaryCard} from './components/DiaryCard'

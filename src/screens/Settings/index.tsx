@@ -8,7 +8,7 @@ import {Heading} from '@components/Heading'
 import {Page} from '@components/Page'
 import {LinkRow} from '@components/rows/LinkRow'
 import {RowGroup} from '@components/rows/RowGroup'
-import {SegmentedControl} from '@components/SegmentedControl'
+import {SegmentedPicker} from '@components/SegmentedPicker'
 import {FEEDBACK_TEXT} from '@constants/wording/account'
 import {ARTICLES} from '@constants/wording/articles'
 import {DATA_TEXT} from '@constants/wording/data'
@@ -34,7 +34,7 @@ export const SettingsScreen = (): ReactElement => {
     <Page isTab header={<DatedTitle date={today} title={SETTINGS_TEXT.title} />}>
       <Heading>{SETTINGS_TEXT.textSize}</Heading>
 
-      <SegmentedControl
+      <SegmentedPicker
         label={SETTINGS_TEXT.textSize}
         options={TEXT_SCALE_OPTIONS}
         value={textScale}

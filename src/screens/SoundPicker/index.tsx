@@ -2,7 +2,7 @@ import {ReactElement, useState} from 'react'
 
 import {BackBar} from '@components/BackBar'
 import {Page} from '@components/Page'
-import {SegmentedControl} from '@components/SegmentedControl'
+import {SegmentedPicker} from '@components/SegmentedPicker'
 import {ScreenProps} from '@constants/routes'
 import {SOUND_TEXT} from '@constants/wording/sound'
 import {useServices} from '@store/AppContext'
@@ -23,7 +23,7 @@ export const SoundPickerScreen = ({navigation}: ScreenProps<'SoundPicker'>): Rea
     <>
       <BackBar title={SOUND_TEXT.alarmTitle} onBack={navigation.goBack} />
 
-      <SegmentedControl
+      <SegmentedPicker
         isTabs
         label={SOUND_TEXT.alarmTitle}
         options={[

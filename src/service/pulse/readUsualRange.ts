@@ -6,7 +6,7 @@ import {Sql} from '../database/Database'
 
 const RECENT_READINGS = 30
 
-export interface UsualRange {
+interface UsualRange {
   /** Null while there are too few readings. */
   range: {low: number; high: number} | null
   count: number

@@ -1,6 +1,6 @@
 import {useMemo} from 'react'
 
-import {formatDay} from '@utility/formatDate'
+import {formatDay} from '@utility/dateFormats'
 import {formatHour, formatTimeOfDay} from '@utility/timeOfDay'
 import {getLocalDate, getMinuteOfDay} from '@utility/wallClock'
 

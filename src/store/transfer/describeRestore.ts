@@ -2,7 +2,7 @@ import {rollups} from 'd3-array'
 
 import {DATA_TEXT} from '@constants/wording/data'
 import {Change} from '@service/backup/mergeHistory'
-import {formatCount} from '@utility/formatCount'
+import {formatQuantity} from '@utility/formatQuantity'
 
 /** "Added 3 nights and 1 pulse reading. Updated 1 night." */
 export const describeRestore = (changes: Change[], hasChangedSettings: boolean): string => {
@@ -13,7 +13,7 @@ export const describeRestore = (changes: Change[], hasChangedSettings: boolean):
     ({kind}) => kind
   ).map(
     ([effect, counts]) =>
-      `${DATA_TEXT.effects[effect]} ${counts.map(([kind, count]) => formatCount(count, DATA_TEXT.kinds[kind])).join(' and ')}.`
+      `${DATA_TEXT.effects[effect]} ${counts.map(([kind, count]) => formatQuantity(count, DATA_TEXT.kinds[kind])).join(' and ')}.`
   )
 
   if (hasChangedSettings) sentences.push(DATA_TEXT.settingsUpdated)

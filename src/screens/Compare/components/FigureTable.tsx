@@ -6,7 +6,7 @@ import {RowGroup} from '@components/rows/RowGroup'
 import {NightWithPulse} from '@data/models/Night'
 import {useTimeFormat} from '@store/device/useTimeFormat'
 import {useIsCompactLayout} from '@styles/useIsCompactLayout'
-import {formatDate} from '@utility/formatDate'
+import {formatIsoDate} from '@utility/dateFormats'
 
 import {listFigures} from '../figures'
 import styles from '../index.styled'
@@ -23,7 +23,7 @@ export const FigureTable = ({nights}: {nights: NightWithPulse[]}): ReactElement 
 
         {nights.map(({id, date}) => (
           <View key={id} style={styles.cell}>
-            <AppText weight="bold">{formatDate(date, 'dayAndMonth')}</AppText>
+            <AppText weight="bold">{formatIsoDate(date, 'dayAndMonth')}</AppText>
           </View>
         ))}
       </View>

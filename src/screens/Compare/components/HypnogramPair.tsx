@@ -10,7 +10,7 @@ import {Hypnogram} from '@components/charts/Hypnogram'
 import {DETAIL_TEXT, OUTCOME_TEXT} from '@constants/wording/detail'
 import {toStageMinutes} from '@data/converters/toStageMinutes'
 import {Night} from '@data/models/Night'
-import {formatDay} from '@utility/formatDate'
+import {formatDay} from '@utility/dateFormats'
 
 interface Props {
   nights: Night[]

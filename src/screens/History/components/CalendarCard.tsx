@@ -14,7 +14,7 @@ import {useStoreValue} from '@store/AppContext'
 import {layout} from '@styles/layout'
 import {QUALITY_SHADES} from '@styles/qualityShades'
 import {surfaces} from '@styles/surfaces'
-import {formatDate} from '@utility/formatDate'
+import {formatIsoDate} from '@utility/dateFormats'
 
 import styles from '../index.styled'
 import {CalendarDay} from './CalendarDay'
@@ -29,7 +29,7 @@ export const CalendarCard = ({days}: {days: Day[]}): ReactElement => {
     <View style={surfaces.ruled}>
       <LinkRow
         label={label}
-        value={`${formatDate(longest.date, 'weekdayAndDay')} · ${qualityPct}%`}
+        value={`${formatIsoDate(longest.date, 'weekdayAndDay')} · ${qualityPct}%`}
         onPress={() => navigation.navigate('NightDetail', {nightId: longest.id})}
       />
     </View>
@@ -47,7 +47,7 @@ export const CalendarCard = ({days}: {days: Day[]}): ReactElement => {
             maxSize={22}
             aria-hidden
             style={styles.calendarCell}>
-            {formatDate(date, 'weekdayLetters')}
+            {formatIsoDate(date, 'weekdayLetters')}
           </AppText>
         ))}
 

@@ -7,7 +7,7 @@ import {Day} from '@analysis/trends/summariseDays'
 import {AppText} from '@components/AppText'
 import {Touchable} from '@components/Touchable'
 import {QUALITY_SHADES} from '@styles/qualityShades'
-import {formatDate} from '@utility/formatDate'
+import {formatIsoDate} from '@utility/dateFormats'
 
 import styles from '../index.styled'
 
@@ -27,7 +27,7 @@ export const CalendarDay = ({day: {date, sleep}}: {day: Day}): ReactElement => {
 
   return (
     <Touchable
-      aria-label={`${formatDate(date, 'long')}, ${sleep.qualityPct}%`}
+      aria-label={`${formatIsoDate(date, 'long')}, ${sleep.qualityPct}%`}
       onPress={() => navigation.navigate('NightDetail', {nightId: sleep.longest.id})}
       style={styles.calendarCell}>
       {cell}

@@ -8,7 +8,7 @@ import {LinkRow} from '@components/rows/LinkRow'
 import {RowBody} from '@components/rows/RowBody'
 import {TREND_TEXT} from '@constants/wording/trends'
 import {surfaces} from '@styles/surfaces'
-import {formatDate} from '@utility/formatDate'
+import {formatIsoDate} from '@utility/dateFormats'
 
 import styles from '../index.styled'
 
@@ -25,7 +25,7 @@ const explainGap = ({nightId, sleep}: Day): string => {
 
 export const DayReadout = ({day, readout}: Props): ReactElement => {
   const navigation = useNavigation()
-  const label = `${formatDate(day.date, 'short')} · ${readout ?? explainGap(day)}`
+  const label = `${formatIsoDate(day.date, 'short')} · ${readout ?? explainGap(day)}`
   const {nightId} = day
 
   return (

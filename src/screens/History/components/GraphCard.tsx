@@ -7,7 +7,7 @@ import {GapMarks} from '@components/charts/GapMarks'
 import {Plot, ValueAxis} from '@components/charts/Plot'
 import {TREND_TEXT} from '@constants/wording/trends'
 import {Trends} from '@service/history/readTrends'
-import {formatDate} from '@utility/formatDate'
+import {formatIsoDate} from '@utility/dateFormats'
 
 import {CardFigures} from '../describeMeasure'
 import {CardSummary} from './CardSummary'
@@ -27,7 +27,7 @@ interface Props {
 
 const getColumnLabels = ({unit, dates}: Period): string[] =>
   unit === 'week'
-    ? dates.map(date => formatDate(date, 'weekdayLetters'))
+    ? dates.map(date => formatIsoDate(date, 'weekdayLetters'))
     : dates.map((_, index) => (index % 7 === 0 ? String(index + 1) : ''))
 
 /** A per-day chart with its average, its change from the previous period and its night count. */
@@ -40,7 +40,7 @@ export const GraphCard = ({title, trends, figures, axis, goal, action, renderPlo
 
   const summary = useMemo(() => {
     const daily = readouts.map(
-      (readout, column) => readout && `${formatDate(days[column].date, 'weekdayAndDay')}: ${readout}`
+      (readout, column) => readout && `${formatIsoDate(days[column].date, 'weekdayAndDay')}: ${readout}`
     )
 
     return [title, average, change, basis, ...daily].filter(Boolean).join('. ')

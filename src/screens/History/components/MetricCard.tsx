@@ -1,7 +1,7 @@
 import {ReactElement, ReactNode} from 'react'
 
 import {computeAverage} from '@analysis/trends/computeAverage'
-import {Bar, Bars} from '@components/charts/Bars'
+import {BarDatum, Bars} from '@components/charts/Bars'
 import {DottedLine} from '@components/charts/DottedLine'
 import {Trends} from '@service/history/readTrends'
 
@@ -20,7 +20,7 @@ interface Props {
 export const MetricCard = ({trends, metric, goal, action}: Props): ReactElement => {
   const {values} = computeAverage(trends.days, metric.select)
 
-  const bars = values.flatMap((to, column): Bar[] =>
+  const bars = values.flatMap((to, column): BarDatum[] =>
     to === null ? [] : [{column, from: 0, to, tone: to >= (goal ?? Infinity) ? 'good' : metric.tone}]
   )
 

@@ -15,7 +15,7 @@ import {useStoreValue} from '@store/AppContext'
 import {useRecords} from '@store/history/useRecords'
 import {layout} from '@styles/layout'
 import {surfaces} from '@styles/surfaces'
-import {formatDate, isSameYear} from '@utility/formatDate'
+import {formatIsoDate, isSameYear} from '@utility/dateFormats'
 
 import {TrendCards} from './TrendCards'
 
@@ -29,8 +29,8 @@ interface Props {
 
 const formatPeriodTitle = ({unit, first, last}: Period, today: string): string =>
   unit === 'month'
-    ? formatDate(first, 'monthAndYear')
-    : `${formatDate(first, 'dayAndMonth')} – ${formatDate(last, isSameYear(last, today) ? 'dayAndMonth' : 'withYear')}`
+    ? formatIsoDate(first, 'monthAndYear')
+    : `${formatIsoDate(first, 'dayAndMonth')} – ${formatIsoDate(last, isSameYear(last, today) ? 'dayAndMonth' : 'withYear')}`
 
 /** One week or month, with arrows and a swipe to page between the first night and today. */
 export const PeriodView = ({unit, today}: Props): ReactElement => {

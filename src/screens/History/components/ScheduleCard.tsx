@@ -2,7 +2,7 @@ import {ReactNode} from 'react'
 
 import {Schedule, summariseSchedule} from '@analysis/trends/summariseSchedule'
 import {AppText} from '@components/AppText'
-import {Bar, Bars} from '@components/charts/Bars'
+import {BarDatum, Bars} from '@components/charts/Bars'
 import {createClockAxis} from '@components/charts/valueAxes'
 import {TREND_TEXT} from '@constants/wording/trends'
 import {Trends} from '@service/history/readTrends'
@@ -29,7 +29,7 @@ export const ScheduleCard = ({trends}: {trends: Trends}): ReactNode => {
   const formatSpan = ({bed, wake}: Pick<Schedule, 'bed' | 'wake'>): string =>
     `${format.formatMinute(bed)} – ${format.formatMinute(wake)}`
 
-  const bars = spans.flatMap((span, column): Bar[] =>
+  const bars = spans.flatMap((span, column): BarDatum[] =>
     span ? [{column, from: span.bed, to: span.wake, tone: 'deep'}] : []
   )
 

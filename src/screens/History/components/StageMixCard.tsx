@@ -4,7 +4,7 @@ import {cumsum} from 'd3-array'
 
 import {computeAverage} from '@analysis/trends/computeAverage'
 import {Day} from '@analysis/trends/summariseDays'
-import {Bar, Bars} from '@components/charts/Bars'
+import {BarDatum, Bars} from '@components/charts/Bars'
 import {StageLegend} from '@components/charts/StageLegend'
 import {createDurationAxis} from '@components/charts/valueAxes'
 import {TREND_TEXT} from '@constants/wording/trends'
@@ -25,7 +25,7 @@ const DEEP_AND_REM: Measure = {
   better: 'more'
 }
 
-const toStack = ({sleep}: Day, column: number): Bar[] => {
+const toStack = ({sleep}: Day, column: number): BarDatum[] => {
   if (!sleep) return []
 
   const tops = cumsum(BOTTOM_UP, stage => sleep.stageMin[stage])

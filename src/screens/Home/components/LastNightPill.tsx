@@ -9,7 +9,7 @@ import {HOME_TEXT} from '@constants/wording/home'
 import {Night} from '@data/models/Night'
 import {getScoreTone} from '@styles/getScoreTone'
 import {useIsCompactLayout} from '@styles/useIsCompactLayout'
-import {formatDate} from '@utility/formatDate'
+import {formatIsoDate} from '@utility/dateFormats'
 
 interface Props {
   night: Night
@@ -19,7 +19,7 @@ interface Props {
 export const LastNightPill = ({night: {id, date, qualityPct}, today}: Props): ReactElement => {
   const navigation = useNavigation()
   const isCompact = useIsCompactLayout()
-  const name = date === today ? HOME_TEXT.lastNight : formatDate(date, 'dayAndMonth')
+  const name = date === today ? HOME_TEXT.lastNight : formatIsoDate(date, 'dayAndMonth')
   const score = qualityPct === null ? '' : `${qualityPct}%`
 
   return (

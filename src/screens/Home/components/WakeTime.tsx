@@ -3,7 +3,7 @@ import {View} from 'react-native'
 
 import {getNextAlarmTime} from '@analysis/alarm/alarmTime'
 import {AppText} from '@components/AppText'
-import {SegmentedControl} from '@components/SegmentedControl'
+import {SegmentedPicker} from '@components/SegmentedPicker'
 import {MINUTE_MS} from '@constants/time'
 import {COMMON_TEXT} from '@constants/wording/common'
 import {HOME_TEXT} from '@constants/wording/home'
@@ -55,7 +55,7 @@ export const WakeTime = (): ReactElement => {
         )}
       </View>
 
-      <SegmentedControl
+      <SegmentedPicker
         label={HOME_TEXT.smartWindow}
         options={WINDOW_OPTIONS}
         value={windowMin}

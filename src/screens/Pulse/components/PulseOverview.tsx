@@ -16,13 +16,13 @@ import {PulseReading} from '@data/models/Pulse'
 import {useTimeFormat} from '@store/device/useTimeFormat'
 import {layout} from '@styles/layout'
 import {surfaces} from '@styles/surfaces'
-import {formatDate} from '@utility/formatDate'
+import {formatIsoDate} from '@utility/dateFormats'
 import {getLocalDate} from '@utility/wallClock'
 
 const TREND_LENGTH = 30
 
 const formatReadingDate = ({takenAt, timeZone}: PulseReading): string =>
-  formatDate(getLocalDate(Date.parse(takenAt), timeZone), 'dayAndMonth')
+  formatIsoDate(getLocalDate(Date.parse(takenAt), timeZone), 'dayAndMonth')
 
 export const PulseOverview = ({readings}: {readings: PulseReading[]}): ReactElement => {
   const format = useTimeFormat()

@@ -7,7 +7,7 @@ import {RowBody, RowBodyProps} from '@components/rows/RowBody'
 import {PREMIUM_TEXT} from '@constants/wording/premium'
 import {SETTINGS_TEXT} from '@constants/wording/settings'
 import {useStoreValue} from '@store/AppContext'
-import {formatDate} from '@utility/formatDate'
+import {formatIsoDate} from '@utility/dateFormats'
 import {getLocalDate} from '@utility/wallClock'
 
 export const SubscriptionRow = (): ReactElement => {
@@ -28,7 +28,7 @@ export const SubscriptionRow = (): ReactElement => {
     return <LinkRow {...row} {...unconfirmed} onPress={() => navigation.navigate('Paywall')} />
   }
 
-  const until = expiresAt && formatDate(getLocalDate(Date.parse(expiresAt), timeZone), 'withYear')
+  const until = expiresAt && formatIsoDate(getLocalDate(Date.parse(expiresAt), timeZone), 'withYear')
 
   return (
     <RowBody

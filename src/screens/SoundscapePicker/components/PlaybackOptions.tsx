@@ -3,7 +3,7 @@ import {View} from 'react-native'
 
 import {Callout} from '@components/Callout'
 import {Heading} from '@components/Heading'
-import {SegmentedControl} from '@components/SegmentedControl'
+import {SegmentedPicker} from '@components/SegmentedPicker'
 import {VolumeSlider} from '@components/VolumeSlider'
 import {COMMON_TEXT} from '@constants/wording/common'
 import {SOUND_TEXT} from '@constants/wording/sound'
@@ -30,7 +30,7 @@ export const PlaybackOptions = ({hasSoundscape}: {hasSoundscape: boolean}): Reac
     <View style={layout.stack}>
       <Heading>{SOUND_TEXT.fadeOut}</Heading>
 
-      <SegmentedControl label={SOUND_TEXT.fadeOut} options={FADE_OPTIONS} value={fadeOutMin} onChange={setFadeOut} />
+      <SegmentedPicker label={SOUND_TEXT.fadeOut} options={FADE_OPTIONS} value={fadeOutMin} onChange={setFadeOut} />
 
       {isSnoreDetectionOn && hasSoundscape && fadeOutMin === null && (
         <Callout kind="hint" text={SOUND_TEXT.noTimeToListen} />

@@ -14,17 +14,17 @@ const PATTERNS = {
 }
 
 /** Formats a yyyy-MM-dd date. */
-export const formatDate = (date: string, style: keyof typeof PATTERNS): string =>
+export const formatIsoDate = (date: string, style: keyof typeof PATTERNS): string =>
   format(parseISO(date), PATTERNS[style])
 
 export const isSameYear = (date: string, other: string): boolean => date.slice(0, 4) === other.slice(0, 4)
 
 /** "Fri 8 Jan" within this year, "8 Jan 2025" outside it. */
 export const formatDay = (date: string, today: string): string =>
-  formatDate(date, isSameYear(date, today) ? 'short' : 'withYear')
+  formatIsoDate(date, isSameYear(date, today) ? 'short' : 'withYear')
 
 /** "Thu 7 – Fri 8 Jan" for a night of this year that passed midnight. */
 export const formatNightDates = (startDate: string, endDate: string, today: string): string =>
   startDate !== endDate && isSameYear(endDate, today)
-    ? `${formatDate(startDate, 'weekdayAndDay')} – ${formatDate(endDate, 'short')}`
+    ? `${formatIsoDate(startDate, 'weekdayAndDay')} – ${formatIsoDate(endDate, 'short')}`
     : formatDay(endDate, today)

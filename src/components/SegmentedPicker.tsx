@@ -17,7 +17,7 @@ interface Props<Value> {
   onChange: (value: Value) => void
 }
 
-export const SegmentedControl = <Value,>({label, isTabs, options, value, onChange}: Props<Value>): ReactElement => (
+export const SegmentedPicker = <Value,>({label, isTabs, options, value, onChange}: Props<Value>): ReactElement => (
   <View role={isTabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.well}>
     {options.map(option => {
       const isSelected = option.value === value
