@@ -17,11 +17,12 @@ interface Props {
   rowHeight: number
 }
 
-/** Draws the hypnogram's blocks and connectors as five paths, regardless of the number of runs. */
+/** Draws the hypnogram's blocks, connectors and gaps as six paths, regardless of the number of runs. */
 export const StageBlocks = memo(function StageBlocks({runs, left, epochWidth, rowHeight}: Props): ReactElement {
   const blockHeight = rowHeight * BLOCK_HEIGHT_RATIO
   const blocks = {awake: '', rem: '', light: '', deep: ''}
   let connectors = ''
+  let gaps = ''
   let x = left
   let lastY: number | null = null
 
@@ -38,12 +39,15 @@ export const StageBlocks = memo(function StageBlocks({runs, left, epochWidth, ro
       if (lastY) connectors += `M${x} ${lastY}V${y}`
     }
 
+    if (!stage) gaps += buildRoundedRectPath(x, 0, epochs * epochWidth, STAGES.length * rowHeight)
+
     x += epochs * epochWidth
     lastY = y
   }
 
   return (
     <G>
+      <Path d={gaps} fill={COLORS.faint} fillOpacity={0.35} />
       <Path d={connectors} stroke={COLORS.faint} strokeOpacity={0.55} />
 
       {STAGES.map(stage => (
