@@ -5,7 +5,7 @@ import {COLORS} from '@styles/colors'
 import {getChromiumOptions} from './browser/chromium'
 
 // SVG markup of the logo: a crescent above water.
-const mark = (moon: string, water: string): string => `
+const buildLogoMarkup = (moon: string, water: string): string => `
   <path d="M500 262a172 172 0 1 0 178 232 146 146 0 0 1-178-232z" fill="${moon}"/>
   <path d="M640 300l13 35 35 13-35 13-13 35-13-35-35-13 35-13z" fill="${water}"/>
   <path d="M352 672h320M428 740h168" stroke="${water}" stroke-width="34" stroke-linecap="round"/>`
@@ -17,12 +17,12 @@ const SKY = `
   <rect x="112" y="112" width="800" height="800" fill="url(#sky)"/>`
 
 const IMAGES = [
-  {name: 'icon', size: 1024, viewBox: '112 112 800 800', content: SKY + mark(COLORS.dawn, COLORS.text)},
-  {name: 'mark', size: 1024, viewBox: '0 0 1024 1024', content: mark(COLORS.dawn, COLORS.text)},
-  {name: 'notification', size: 96, viewBox: '232 232 560 560', content: mark('white', 'white')}
+  {name: 'icon', size: 1024, viewBox: '112 112 800 800', content: SKY + buildLogoMarkup(COLORS.dawn, COLORS.text)},
+  {name: 'mark', size: 1024, viewBox: '0 0 1024 1024', content: buildLogoMarkup(COLORS.dawn, COLORS.text)},
+  {name: 'notification', size: 96, viewBox: '232 232 560 560', content: buildLogoMarkup('white', 'white')}
 ]
 
-const draw = async (): Promise<void> => {
+const renderIcons = async (): Promise<void> => {
   const browser = await chromium.launch(getChromiumOptions())
   const page = await browser.newPage({viewport: {width: 1200, height: 1200}})
 
@@ -34,4 +34,4 @@ const draw = async (): Promise<void> => {
   await browser.close()
 }
 
-void draw()
+void renderIcons()

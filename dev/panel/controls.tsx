@@ -61,7 +61,7 @@ interface RecordingProps {
 export const RecordingInput = ({label, loadedName, onLoad, onClear}: RecordingProps): ReactElement => {
   const [error, setError] = useState('')
 
-  const load = (file: File | undefined): Promise<void> | undefined =>
+  const loadFile = (file: File | undefined): Promise<void> | undefined =>
     file
       ?.text()
       .then(text => onLoad(file.name, text))
@@ -75,7 +75,7 @@ export const RecordingInput = ({label, loadedName, onLoad, onClear}: RecordingPr
       <label>
         {`${label} `}
 
-        <input type="file" accept=".csv" onChange={event => load(event.target.files?.[0])} />
+        <input type="file" accept=".csv" onChange={event => loadFile(event.target.files?.[0])} />
       </label>
 
       {error && <output>{error}</output>}

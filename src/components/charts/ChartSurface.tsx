@@ -19,11 +19,11 @@ interface Props {
 }
 
 export const ChartSurface = ({summary, width, height, onWidth, onScrub, children}: Props): ReactElement => {
-  const scrub = ({x}: {x: number}): void => onScrub?.(x)
+  const handleScrub = ({x}: {x: number}): void => onScrub?.(x)
 
   const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-SCRUB_SLOP, SCRUB_SLOP]).onStart(scrub).onUpdate(scrub),
-    Gesture.Tap().runOnJS(true).maxDistance(SCRUB_SLOP).maxDuration(SLOW_TAP_MS).onStart(scrub)
+    Gesture.Pan().runOnJS(true).activeOffsetX([-SCRUB_SLOP, SCRUB_SLOP]).onStart(handleScrub).onUpdate(handleScrub),
+    Gesture.Tap().runOnJS(true).maxDistance(SCRUB_SLOP).maxDuration(SLOW_TAP_MS).onStart(handleScrub)
   )
 
   return (
