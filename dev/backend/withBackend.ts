@@ -11,6 +11,8 @@ const PREREQUISITES = {Java: 'java -version', 'the Firebase CLI': 'firebase --ve
 
 const {values, positionals} = parseArgs({options: {optional: {type: 'boolean'}}, allowPositionals: true})
 const [script, ...scriptArgs] = positionals
+// In development, the Auth emulator's log shows the password reset links.
+const logVerbosity = values.optional ? 'INFO' : 'SILENT'
 const runFromRoot = 'npm --prefix .. run -s'
 const command = `${runFromRoot} ${script} -- ${scriptArgs.join(' ')}`
 
@@ -34,7 +36,7 @@ if (!missing) {
   cpSync('firestore.rules', 'dev/build/firestore.rules')
   startMailCatcher()
   runCommand(
-    `firebase emulators:exec --project ${DEMO_PROJECT.projectId} --log-verbosity QUIET "${runFromRoot} dev:login && ${command}"`
+    `firebase emulators:exec --project ${DEMO_PROJECT.projectId} --log-verbosity ${logVerbosity} "${runFromRoot} dev:login && ${command}"`
   )
 } else if (values.optional) {
   console.warn(`Could not find ${missing}. Starting without sign-in, backup and feedback.`)
