@@ -48,6 +48,7 @@ export const StageBlocks = memo(function StageBlocks({runs, left, epochWidth, ro
   return (
     <G>
       <Path d={gaps} fill={COLORS.faint} fillOpacity={0.35} />
+
       <Path d={connectors} stroke={COLORS.faint} strokeOpacity={0.55} />
 
       {STAGES.map(stage => (
