@@ -21,7 +21,7 @@ const layerRule = (layer, above, ...more) => ({
       {
         patterns: [
           {regex: `^@(${[...above, 'dev', 'test'].join('|')})/`, message: `${layer}/ may not import this layer.`},
-          {regex: '^(\\.\\./){2}', message: 'Reach other folders through their alias.'},
+          {regex: '^(\\.\\./){2}', message: 'Reach other directories through their alias.'},
           ...more
         ]
       }

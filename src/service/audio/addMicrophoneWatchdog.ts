@@ -1,4 +1,5 @@
 import {Cancel} from '@utility/Cancel'
+import {createQueue} from '@utility/createQueue'
 import {ignoreErrors} from '@utility/ignoreErrors'
 
 import {Microphone, SampleListener} from './Audio'
@@ -9,6 +10,8 @@ const STALL_TIMEOUT_MS = 15_000
 
 /** Restarts `microphone` when its buffers stop, because iOS does not resume the stream after an interruption. */
 export const addMicrophoneWatchdog = (microphone: Microphone, clock: Clock): Microphone => {
+  // Serialised, so that overlapping restarts cannot open two streams.
+  const enqueue = createQueue()
   let listener: SampleListener | null = null
   let hasNewSamples = false
   let stopPolling: Cancel | undefined
@@ -29,18 +32,18 @@ export const addMicrophoneWatchdog = (microphone: Microphone, clock: Clock): Mic
     start: onSamples => {
       listener = onSamples
       stopPolling = startInterval(clock, STALL_TIMEOUT_MS, () => {
-        if (!hasNewSamples) void ignoreErrors(restartStream)
+        if (!hasNewSamples) void ignoreErrors(() => enqueue(restartStream))
         hasNewSamples = false
       })
 
-      return microphone.start(handleSamples)
+      return enqueue(() => microphone.start(handleSamples))
     },
 
     stop: () => {
       listener = null
       stopPolling?.()
 
-      return microphone.stop()
+      return enqueue(() => microphone.stop())
     }
   }
 }

@@ -19,10 +19,10 @@ type DeletionPolicy = 'keepDeleted' | 'undelete'
 const readExistingVersions = (sql: Sql, records: HistoryRecord[]): Promise<RecordVersion[]> =>
   queryRecords(
     sql,
-    `WITH wanted AS (SELECT value FROM json_each(?))
-     SELECT json_set(body, '$.kind', 'night') AS body FROM nights WHERE id IN wanted
-     UNION ALL SELECT json_set(body, '$.kind', 'reading') FROM readings WHERE id IN wanted
-     UNION ALL SELECT body FROM deletions WHERE id IN wanted`,
+    `WITH incoming_ids AS (SELECT value FROM json_each(?))
+     SELECT json_set(body, '$.kind', 'night') AS body FROM nights WHERE id IN incoming_ids
+     UNION ALL SELECT json_set(body, '$.kind', 'reading') FROM readings WHERE id IN incoming_ids
+     UNION ALL SELECT body FROM deletions WHERE id IN incoming_ids`,
     JSON.stringify(records.map(({id}) => id))
   )
 

@@ -15,7 +15,7 @@ interface HealthState {
   notice: 'denied' | 'unavailable' | 'writeFailed' | null
   progress: {doneCount: number; totalCount: number} | null
   actions: {
-    setSyncEnabled: (isSyncEnabled: boolean) => Promise<void>
+    setSyncEnabled: (shouldSync: boolean) => Promise<void>
     /** Runs the pending health tasks. Removals run even while sync is disabled. */
     syncHealth: () => Promise<boolean>
   }

@@ -151,4 +151,4 @@ test('1,000 nights with random faults miss no alarm and lose no stored epoch', a
 
   expect(outcomeCounts.rang).toBeGreaterThan(800)
   expect(outcomeCounts.expired).toBeGreaterThan(20)
-}, 600_000)
+})
