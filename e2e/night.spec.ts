@@ -23,6 +23,7 @@ test.describe('with the alarm 2 minutes ahead', () => {
 
     for (const expectedVolume of [0.2, 0.6, 1]) {
       expect((await app.getAudibleSounds())[0].volume).toBeCloseTo(expectedVolume, 1)
+      // Audio plays in real time, so running 30 s of timers at once would trigger the stall detection.
       await app.page.evaluate(() => harness.app.services.clock.shift(29_750))
       await app.advanceTime(250)
       await app.expectAudible('first_light')

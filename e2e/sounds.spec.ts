@@ -51,6 +51,13 @@ test('Night mode can pause the soundscape', async ({app}) => {
   await app.expectAudible()
 })
 
+test("Night mode can change the soundscape's volume", async ({app, page}) => {
+  await app.launch({settings: {soundscapeId: 'ocean', volume: 1}})
+  await app.startNight()
+  await page.getByRole('slider', {name: 'Volume'}).click()
+  await expect.poll(() => app.getAudibleSounds()).toMatchObject([{volume: 0.5}])
+})
+
 test('a locked soundscape is selected after the purchase', async ({app, page}) => {
   await app.launch()
   await app.tap(/^Soundscape/)

@@ -1,5 +1,7 @@
 import {getCalendars} from 'expo-localization'
 
+import {isTimeZone} from '@utility/wallClock'
+
 import {Clock} from './Clock'
 
 interface SystemClock extends Clock {
@@ -7,12 +9,19 @@ interface SystemClock extends Clock {
   runOverdueTimers: () => void
 }
 
+// The system can report an identifier that Intl rejects, which would make every time calculation throw.
+const getTimeZone = (): string => {
+  const [{timeZone}] = getCalendars()
+
+  return timeZone && isTimeZone(timeZone) ? timeZone : Intl.DateTimeFormat().resolvedOptions().timeZone
+}
+
 export const createSystemClock = (): SystemClock => {
   const deadlines = new Map<() => void, number>()
 
   return {
     now: () => Date.now(),
-    getTimeZone: () => getCalendars()[0].timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
+    getTimeZone,
 
     setTimeout: (delayMs, callback) => {
       const cancelTimer = (): void => {

@@ -1,6 +1,6 @@
 import {createStore, StoreApi} from 'zustand'
 
-import {Diary} from '@data/models/Diary'
+import {Diary, NOTE_MAX_LENGTH} from '@data/models/Diary'
 import {createRetrier} from '@service/clock/createRetrier'
 import {deleteRecord} from '@service/database/deleteRecord'
 import {updateNight} from '@service/history/updateNight'
@@ -47,7 +47,8 @@ export const createHistoryStore = (services: Services): HistoryStore =>
         invalidateQueries,
 
         saveDiary: async (nightId, diary) => {
-          unsavedDiaries.set(nightId, diary)
+          // IME composition can exceed the field's maxLength, and the snapshot decoder rejects a longer note.
+          unsavedDiaries.set(nightId, {...diary, note: diary.note.slice(0, NOTE_MAX_LENGTH)})
           if (!(await saveDiaries())) set({hasUnsavedDiary: true})
         },
 

@@ -64,6 +64,12 @@ describe(`createSystemClock on ${Platform.OS}`, () => {
     expect(callback).not.toHaveBeenCalled()
   })
 
+  it("uses Intl's time zone if it rejects the system's identifier", () => {
+    deviceState.calendar.timeZone = 'Custom/Zone'
+
+    expect(clock.getTimeZone()).toBe(Intl.DateTimeFormat().resolvedOptions().timeZone)
+  })
+
   it('follows a change of the device time zone', () => {
     expect(clock.getTimeZone()).toBe('Europe/Berlin')
 

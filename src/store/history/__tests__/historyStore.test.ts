@@ -52,6 +52,11 @@ test("deleting a night deletes its epochs and no other night's", async () => {
   ])
 })
 
+test('a stored note never exceeds 500 characters', async () => {
+  await device.getActions('history').saveDiary(night.id, {mood: null, tags: [], note: 'x'.repeat(503)})
+  expect((await readLatestNight(device.services.database)).note).toHaveLength(500)
+})
+
 test('a diary entered while storage fails is saved once it recovers', async () => {
   const diary = {mood: 2, tags: ['stress'], note: `It's "late"; -- 100% café 🌙`}
 
