@@ -1,5 +1,6 @@
 import {ReactElement, ReactNode} from 'react'
 
+import {isStaged} from '@analysis/night/isStaged'
 import {AsyncContent} from '@components/AsyncContent'
 import {BackBar} from '@components/BackBar'
 import {Page} from '@components/Page'
@@ -49,7 +50,7 @@ export const NightDetailScreen = ({navigation, route}: ScreenProps<'NightDetail'
       <>
         <NightHeadline night={night} />
 
-        {night.stageRuns.length > 0 && <StagesCard night={night} />}
+        {isStaged(night) && <StagesCard night={night} />}
 
         <FactTiles night={night} />
 

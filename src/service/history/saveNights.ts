@@ -1,3 +1,4 @@
+import {isStaged} from '@analysis/night/isStaged'
 import {NightRecord} from '@data/models/Night'
 
 import {Sql} from '../database/Database'
@@ -14,9 +15,5 @@ export const saveNights = async (sql: Sql, records: NightRecord[]): Promise<void
     'REPLACE INTO night_epochs SELECT key, value FROM json_each(?)',
     JSON.stringify(Object.fromEntries(records.map(({id, epochs}) => [id, epochs])))
   )
-  await queueHealthWrites(
-    sql,
-    'night',
-    records.filter(({stageRuns}) => stageRuns.length > 0)
-  )
+  await queueHealthWrites(sql, 'night', records.filter(isStaged))
 }

@@ -3,6 +3,7 @@ import {View} from 'react-native'
 
 import {range} from 'd3-array'
 
+import {isStaged} from '@analysis/night/isStaged'
 import {AppText} from '@components/AppText'
 import {Card} from '@components/Card'
 import {describeStages} from '@components/charts/describeStages'
@@ -19,7 +20,7 @@ interface Props {
 
 /** Draws both nights on one axis of hours since `startAt`. */
 export const HypnogramPair = ({nights, today}: Props): ReactElement => {
-  const staged = nights.filter(({stageRuns}) => stageRuns.length > 0)
+  const staged = nights.filter(isStaged)
   const hours = Math.ceil(Math.max(0, ...staged.map(({totalMin}) => totalMin)) / 60)
   const ticks = range(0, hours + 1, hours > 4 ? 2 : 1).map(hour => ({minute: hour * 60, text: `${hour} h`}))
 

@@ -1,6 +1,7 @@
 import {ReactNode} from 'react'
 import {View} from 'react-native'
 
+import {isStaged} from '@analysis/night/isStaged'
 import {AppText} from '@components/AppText'
 import {Card} from '@components/Card'
 import {Icon, IconName} from '@components/Icon'
@@ -26,7 +27,7 @@ const listFacts = ({stageRuns, sleepOnsetMin, snoreMin, pulseBpm, mood}: NightWi
     icon: 'hourglass',
     tone: 'action',
     label: DETAIL_TEXT.onset,
-    value: stageRuns.length > 0 && (sleepOnsetMin === null ? DETAIL_TEXT.noOnset : formatDuration(sleepOnsetMin))
+    value: isStaged({stageRuns}) && (sleepOnsetMin === null ? DETAIL_TEXT.noOnset : formatDuration(sleepOnsetMin))
   },
   {icon: 'mic', tone: 'rem', label: DETAIL_TEXT.snoring, value: snoreMin !== null && formatDuration(snoreMin)},
   {icon: 'heart', tone: 'pulse', label: DETAIL_TEXT.pulse, value: pulseBpm !== null && DETAIL_TEXT.bpm(pulseBpm)},

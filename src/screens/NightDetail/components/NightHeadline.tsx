@@ -2,6 +2,7 @@ import {ReactElement} from 'react'
 import {View} from 'react-native'
 
 import {getAsleepMinutes} from '@analysis/night/getAsleepMinutes'
+import {isStaged} from '@analysis/night/isStaged'
 import {AppText} from '@components/AppText'
 import {Callout} from '@components/Callout'
 import {Card} from '@components/Card'
@@ -17,7 +18,6 @@ import styles from '../index.styled'
 
 export const NightHeadline = ({night}: {night: Night}): ReactElement => {
   const format = useTimeFormat()
-  const isStaged = night.stageRuns.length > 0
   const detailType = useIsCompactLayout() ? 'caption' : 'body'
   const total = formatDuration(night.totalMin)
 
@@ -28,11 +28,11 @@ export const NightHeadline = ({night}: {night: Night}): ReactElement => {
 
         <View accessible style={layout.fill}>
           <AppText type="title" maxSize={31}>
-            {isStaged ? formatDuration(getAsleepMinutes(night)) : total}
+            {isStaged(night) ? formatDuration(getAsleepMinutes(night)) : total}
           </AppText>
 
           <AppText type={detailType} tone="quiet">
-            {isStaged ? DETAIL_TEXT.asleepOf(total) : DETAIL_TEXT.inBed}
+            {isStaged(night) ? DETAIL_TEXT.asleepOf(total) : DETAIL_TEXT.inBed}
           </AppText>
 
           <AppText type={detailType} tone="quiet">
