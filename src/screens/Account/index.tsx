@@ -11,20 +11,17 @@ import {PillButton} from '@components/PillButton'
 import {TextField} from '@components/TextField'
 import {presentToast} from '@components/toast/presentToast'
 import {useBusy} from '@components/useBusy'
+import {useCloseScreen} from '@components/useCloseScreen'
 import {ScreenProps} from '@constants/routes'
 import {ACCOUNT_TEXT} from '@constants/wording/account'
 import {useActions, useStoreValue} from '@store/AppContext'
 
 export const ManageAccountScreen = ({navigation}: ScreenProps<'Account'>): ReactElement => {
+  const closeScreen = useCloseScreen()
   const actions = useActions('account')
   const email = useStoreValue('account', state => state.account?.email)
   const form = useForm({defaultValues: {password: ''}})
   const [isConfirming, setIsConfirming] = useState(false)
-
-  const closeScreen = (successText: string): void => {
-    presentToast('success', successText)
-    if (navigation.isFocused()) navigation.goBack()
-  }
 
   const [isSigningOut, signOut] = useBusy(async () => {
     const errorCode = await actions.signOut()

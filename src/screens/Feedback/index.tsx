@@ -9,6 +9,7 @@ import {PillButton} from '@components/PillButton'
 import {TextField} from '@components/TextField'
 import {presentToast} from '@components/toast/presentToast'
 import {useBusy} from '@components/useBusy'
+import {useCloseScreen} from '@components/useCloseScreen'
 import {ScreenProps} from '@constants/routes'
 import {FEEDBACK_TEXT} from '@constants/wording/account'
 import {COMMON_TEXT} from '@constants/wording/common'
@@ -16,6 +17,7 @@ import {FEEDBACK_LENGTH, isValidFeedbackText} from '@data/models/Feedback'
 import {useActions, useStoreValue} from '@store/AppContext'
 
 export const FeedbackScreen = ({navigation}: ScreenProps<'Feedback'>): ReactElement => {
+  const closeScreen = useCloseScreen()
   const {setDraft, submit} = useActions('feedback')
   const draft = useStoreValue('feedback', state => state.draft)
   const {control, handleSubmit, subscribe} = useForm({defaultValues: {text: draft}})
@@ -28,8 +30,7 @@ export const FeedbackScreen = ({navigation}: ScreenProps<'Feedback'>): ReactElem
   const [isSending, send] = useBusy(
     handleSubmit(async ({text}) => {
       try {
-        presentToast('success', (await submit(text)) ? FEEDBACK_TEXT.sent : FEEDBACK_TEXT.queued)
-        if (navigation.isFocused()) navigation.goBack()
+        closeScreen((await submit(text)) ? FEEDBACK_TEXT.sent : FEEDBACK_TEXT.queued)
       } catch {
         presentToast('error', COMMON_TEXT.saveFailed)
       }

@@ -9,8 +9,8 @@ import {Callout} from '@components/Callout'
 import {Page} from '@components/Page'
 import {PillButton} from '@components/PillButton'
 import {TextField} from '@components/TextField'
-import {presentToast} from '@components/toast/presentToast'
 import {useBusy} from '@components/useBusy'
+import {useCloseScreen} from '@components/useCloseScreen'
 import {ScreenProps} from '@constants/routes'
 import {ACCOUNT_TEXT} from '@constants/wording/account'
 import {Credentials, isEmail, MIN_PASSWORD_LENGTH} from '@service/account/credentials'
@@ -20,6 +20,7 @@ import {useActions} from '@store/AppContext'
 const SHORT_PASSWORD = ACCOUNT_TEXT.shortPassword(MIN_PASSWORD_LENGTH)
 
 export const SignInScreen = ({navigation}: ScreenProps<'SignIn'>): ReactElement => {
+  const closeScreen = useCloseScreen()
   const {authenticate, resetPassword} = useActions('account')
   const form = useForm<Credentials>({defaultValues: {email: '', password: ''}})
   const [isNewAccount, setIsNewAccount] = useState(false)
@@ -32,8 +33,7 @@ export const SignInScreen = ({navigation}: ScreenProps<'SignIn'>): ReactElement 
 
       if (errorCode) return setOutcome(errorCode)
 
-      presentToast('success', ACCOUNT_TEXT.signedIn)
-      if (navigation.isFocused()) navigation.goBack()
+      closeScreen(ACCOUNT_TEXT.signedIn)
     })
   )
 

@@ -7,8 +7,8 @@ import {AppText} from '@components/AppText'
 import {AsyncContent} from '@components/AsyncContent'
 import {Callout} from '@components/Callout'
 import {PillButton} from '@components/PillButton'
-import {presentToast} from '@components/toast/presentToast'
 import {useBusy} from '@components/useBusy'
+import {useCloseScreen} from '@components/useCloseScreen'
 import {COMMON_TEXT} from '@constants/wording/common'
 import {PREMIUM_TEXT} from '@constants/wording/premium'
 import {Plan} from '@data/models/Entitlement'
@@ -23,6 +23,7 @@ import {PlanCard} from './PlanCard'
 
 export const Checkout = ({billing}: {billing: Billing}): ReactElement => {
   const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const {purchasePlan, restorePurchases} = useActions('premium')
   const offers = useAsyncValue(useCallback(() => billing.getOffers(), [billing]))
   const [plan, setPlan] = useState<Plan>('yearly')
@@ -37,8 +38,7 @@ export const Checkout = ({billing}: {billing: Billing}): ReactElement => {
 
     if (outcome !== 'unlocked') return setErrorCode(outcome)
 
-    presentToast('success', PREMIUM_TEXT.outcomes.unlocked)
-    if (navigation.isFocused()) navigation.goBack()
+    closeScreen(PREMIUM_TEXT.outcomes.unlocked)
   })
 
   return (
