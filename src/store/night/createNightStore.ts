@@ -12,6 +12,7 @@ import {DeviceStore} from '../device/createDeviceStore'
 import {HistoryStore} from '../history/createHistoryStore'
 import {PremiumStore} from '../premium/createPremiumStore'
 import {SettingsStore} from '../settings/createSettingsStore'
+import {isSnoreDetectionOn} from '../settings/isSnoreDetectionOn'
 import {SoundStore} from '../sound/createSoundStore'
 
 interface NightState {
@@ -66,7 +67,7 @@ export const createNightStore = (services: Services, audio: AudioSession, stores
       controller.startNight({
         alarm: kind === 'noAlarm' ? null : alarm,
         usesMotion,
-        usesMicrophone: settings.snoreDetection && stores.device.getState().permissions.microphone === 'granted',
+        usesMicrophone: isSnoreDetectionOn(settings, stores.device.getState().permissions.microphone),
         soundscapeId: soundscape?.id ?? null
       })
 

@@ -6,6 +6,7 @@ import {SwitchRow} from '@components/rows/SwitchRow'
 import {presentToast} from '@components/toast/presentToast'
 import {SETTINGS_TEXT} from '@constants/wording/settings'
 import {useActions, useStoreValue} from '@store/AppContext'
+import {isSnoreDetectionOn} from '@store/settings/isSnoreDetectionOn'
 
 import {TestAlarmRow} from './TestAlarmRow'
 
@@ -13,7 +14,7 @@ export const TrackingSection = (): ReactElement => {
   const {setPreferences} = useActions('settings')
   const {setSyncEnabled} = useActions('health')
   const {requestPermission} = useActions('device')
-  const {healthSync, snoreDetection} = useStoreValue('settings', state => state.settings)
+  const settings = useStoreValue('settings', state => state.settings)
   const {notice, progress} = useStoreValue('health', state => state)
   const microphone = useStoreValue('device', state => state.permissions.microphone)
 
@@ -30,7 +31,7 @@ export const TrackingSection = (): ReactElement => {
           icon="heart"
           label={SETTINGS_TEXT.healthSync}
           detail={progress ? SETTINGS_TEXT.healthProgress(progress.doneCount, progress.totalCount) : undefined}
-          isOn={healthSync}
+          isOn={settings.healthSync}
           onChange={setSyncEnabled}
         />
 
@@ -39,7 +40,7 @@ export const TrackingSection = (): ReactElement => {
             icon="mic"
             label={SETTINGS_TEXT.snoreDetection}
             detail={SETTINGS_TEXT.snorePrivacy}
-            isOn={snoreDetection && microphone === 'granted'}
+            isOn={isSnoreDetectionOn(settings, microphone)}
             onChange={setSnoreDetection}
           />
         )}

@@ -9,6 +9,7 @@ import {COMMON_TEXT} from '@constants/wording/common'
 import {SOUND_TEXT} from '@constants/wording/sound'
 import {FADE_OUTS, FadeOut} from '@data/models/Settings'
 import {useActions, useStoreValue} from '@store/AppContext'
+import {isSnoreDetectionOn} from '@store/settings/isSnoreDetectionOn'
 import {layout} from '@styles/layout'
 
 const FADE_OPTIONS = FADE_OUTS.map(value => ({value, label: value ? `${value} min` : COMMON_TEXT.off}))
@@ -16,10 +17,10 @@ const FADE_OPTIONS = FADE_OUTS.map(value => ({value, label: value ? `${value} mi
 export const PlaybackOptions = ({hasSoundscape}: {hasSoundscape: boolean}): ReactElement => {
   const {setPreferences} = useActions('settings')
   const {playSoundscape} = useActions('sound')
-  const {fadeOutMin, snoreDetection, volume} = useStoreValue('settings', state => state.settings)
+  const settings = useStoreValue('settings', state => state.settings)
   const playing = useStoreValue('sound', state => state.playing)
-  const isSnoreDetectionOn =
-    useStoreValue('device', state => state.permissions.microphone === 'granted') && snoreDetection
+  const microphone = useStoreValue('device', state => state.permissions.microphone)
+  const {fadeOutMin, volume} = settings
 
   const setFadeOut = (next: FadeOut): void => {
     setPreferences({fadeOutMin: next})
@@ -32,7 +33,7 @@ export const PlaybackOptions = ({hasSoundscape}: {hasSoundscape: boolean}): Reac
 
       <SegmentedPicker label={SOUND_TEXT.fadeOut} options={FADE_OPTIONS} value={fadeOutMin} onChange={setFadeOut} />
 
-      {isSnoreDetectionOn && hasSoundscape && fadeOutMin === null && (
+      {isSnoreDetectionOn(settings, microphone) && hasSoundscape && fadeOutMin === null && (
         <Callout kind="hint" text={SOUND_TEXT.noTimeToListen} />
       )}
 
