@@ -1,3 +1,5 @@
+import {COMMON_TEXT} from './common'
+
 export const ACCOUNT_TEXT = {
   title: 'Account',
   signIn: 'Sign in',
@@ -28,7 +30,7 @@ export const ACCOUNT_TEXT = {
     weakPassword: 'That password is too weak. Choose a longer one.',
     rateLimited: 'Too many tries. Wait a few minutes, or reset your password.',
     disabled: 'This account has been turned off. Send us feedback for help.',
-    offline: 'No connection, try later',
+    offline: COMMON_TEXT.noConnection,
     refused: 'The account service refused that. Try again later.'
   }
 }

@@ -1,3 +1,5 @@
+import {COMMON_TEXT} from './common'
+
 export const DATA_TEXT = {
   noCloud:
     'Accounts, cloud backup and feedback are unavailable in this version. You can still export your nights below.',
@@ -60,6 +62,6 @@ export const DATA_TEXT = {
   deletionOutcomes: {
     deleted: 'All data deleted',
     healthPending: 'Deleted, except in your health app. Remove Lullwake’s entries there.',
-    offline: 'No connection, try later'
+    offline: COMMON_TEXT.noConnection
   }
 }

@@ -1,3 +1,5 @@
+import {COMMON_TEXT} from './common'
+
 export const PREMIUM_TEXT = {
   name: 'Lullwake Premium',
   title: 'See the pattern in your nights',
@@ -25,6 +27,6 @@ export const PREMIUM_TEXT = {
     refused: 'The store refused the purchase. Check your payment method.',
     pending: 'The store has not confirmed the purchase yet. Premium turns on when it does.',
     nothingToRestore: 'There is no active subscription to restore.',
-    offline: 'No connection, try later'
+    offline: COMMON_TEXT.noConnection
   }
 }
