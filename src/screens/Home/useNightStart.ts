@@ -1,5 +1,6 @@
 import {useState} from 'react'
 
+import {useBusy} from '@components/useBusy'
 import {NightKind} from '@data/models/OpenNight'
 import {checkReadiness, Readiness} from '@service/night/checkReadiness'
 import {useActions, useServices, useStoreValue} from '@store/AppContext'
@@ -22,18 +23,14 @@ export const useNightStart = (): NightStart => {
   const services = useServices()
   const {startNight} = useActions('night')
   const hasSeenTips = useStoreValue('settings', state => state.settings.hasSeenAlarmTips)
-  const [isChecking, setIsChecking] = useState(false)
   const [pending, setPending] = useState<PendingStart | null>(null)
 
-  const requestStart = async (kind: NightKind): Promise<void> => {
-    setIsChecking(true)
-
+  const [isChecking, requestStart] = useBusy(async (kind: NightKind) => {
     const readiness = await checkReadiness(services, kind, hasSeenTips)
 
-    setIsChecking(false)
     if (readiness.lacksMotion || readiness.warnings.length > 0) setPending({kind, ...readiness})
     else startNight(kind)
-  }
+  })
 
   return {isChecking, pending, requestStart, confirmStart: startNight, cancelStart: () => setPending(null)}
 }
