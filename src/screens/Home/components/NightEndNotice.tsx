@@ -12,8 +12,8 @@ import {useActions, useStoreValue} from '@store/AppContext'
 export const NightEndNotice = (): ReactNode => {
   const navigation = useNavigation()
   const {clearLastResult} = useActions('night')
-  const lastEnd = useStoreValue('night', state => state.lastResult)
-  const savedNightId = lastEnd?.isStored && lastEnd.endReason === 'saved' ? lastEnd.nightId : null
+  const lastResult = useStoreValue('night', state => state.lastResult)
+  const savedNightId = lastResult?.isStored && lastResult.endReason === 'saved' ? lastResult.nightId : null
 
   useEffect(() => {
     if (!savedNightId) return
@@ -22,15 +22,15 @@ export const NightEndNotice = (): ReactNode => {
     navigation.navigate('Morning', {nightId: savedNightId})
   }, [savedNightId, clearLastResult, navigation])
 
-  if (!lastEnd || savedNightId) return null
-  if (!lastEnd.isStored) return <Callout kind="error" text={HOME_TEXT.unsaved} />
+  if (!lastResult || savedNightId) return null
+  if (!lastResult.isStored) return <Callout kind="error" text={HOME_TEXT.unsaved} />
 
   const openNight = (nightId: string): void => {
     clearLastResult()
     navigation.navigate('NightDetail', {nightId})
   }
 
-  const {nightId} = lastEnd
+  const {nightId} = lastResult
 
   return (
     <Dialog
