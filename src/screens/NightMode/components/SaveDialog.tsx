@@ -1,6 +1,8 @@
 import {ReactElement, useEffect} from 'react'
 import {View} from 'react-native'
 
+import {StatusBar} from 'expo-status-bar'
+
 import {DialogPanel} from '@components/Dialog/DialogPanel'
 import {useAnnouncement} from '@components/useAnnouncement'
 import {MINUTE_MS} from '@constants/time'
@@ -30,6 +32,8 @@ export const SaveDialog = ({hasAlarm, onDismiss}: Props): ReactElement => {
 
   return (
     <View role="dialog" aria-label={NIGHT_TEXT.saveTitle} style={styles.backdrop}>
+      <StatusBar hidden />
+
       <DialogPanel
         isDim
         title={NIGHT_TEXT.saveTitle}
