@@ -84,4 +84,19 @@ describeDevices(settings => {
       await auditScreen(page, `month-${name}`)
     })
   }
+
+  test('the screens that edit a night or the goal pass the audit', async ({app, page}) => {
+    await app.launch({settings, history: {days: 3}, isPremium: true})
+    await app.openTab('History', 'Week')
+    await app.tap('Goal 8 h', '15 minutes less')
+    await auditScreen(page, 'week-goal')
+    await app.tap('Done')
+    await app.openTab('Nights')
+    await app.tap(/Thu 7 Jan/, 'Edit diary')
+    await app.getButton('Done').click({trial: true})
+    await auditScreen(page, 'detail-diary')
+    await app.tap('Done', 'Delete night')
+    await app.getButton('Delete').click({trial: true})
+    await auditScreen(page, 'detail-delete')
+  })
 })
